@@ -17,7 +17,7 @@ export function explanationStepsFor(form: Form): ('why' | 'limits' | 'senior')[]
   return (['why', 'limits', 'senior'] as const).slice(0, FORMS.indexOf(form) + 1);
 }
 
-export function rubricFor(item: Rewrite | Roleplay, form: Form): Criterion[] {
+export function rubricFor(item: Omit<Rewrite, 'samples'> | Roleplay, form: Form): Criterion[] {
   return form === 'harder' ? [...item.rubric, item.harder.criterion] : item.rubric;
 }
 

@@ -14,6 +14,9 @@ const MINUTES_TO_WEIGH_AN_OPTION = 0.25;
 const MINUTES_TO_WEIGH_A_LINE = 0.15;
 const MINUTES_TO_PLAN_A_REWRITE = 1;
 const MINUTES_TO_PLAN_A_TURN = 0.5;
+// Someone who is still learning the skill does not get everything right the first time.
+const BEATS_RETRIED = 1;
+const SHARE_OF_TIPS_SHOWN = 0.5;
 
 type Texts = (string | undefined)[];
 
@@ -53,8 +56,10 @@ function spotGapMinutes(item: SpotGap, form: Form): number {
 
 /** The learner is taken to write as much as the model answer does, and then to read that. */
 function answerMinutes(item: Rewrite | Roleplay, form: Form, modelAnswer: Texts): number {
-  const labels = rubricFor(item, form).map((criterion) => criterion.label);
-  return composing(modelAnswer) + reading([...labels, ...modelAnswer]);
+  const rubric = rubricFor(item, form);
+  const labels = rubric.map((criterion) => criterion.label);
+  const tips = reading(rubric.map((criterion) => criterion.tip)) * SHARE_OF_TIPS_SHOWN;
+  return composing(modelAnswer) + reading([...labels, ...modelAnswer]) + tips;
 }
 
 function rewriteMinutes(item: Rewrite, form: Form): number {
@@ -67,10 +72,13 @@ function rewriteMinutes(item: Rewrite, form: Form): number {
 
 function roleplayMinutes(item: Roleplay, form: Form): number {
   const beats = beatsFor(item, form);
+  const turns = item.samples.strong[0].slice(0, beats.length);
+  const retry = (reading(beats.map((beat) => beat.miss)) + composing(turns)) / beats.length;
   return (
     reading([item.opening, ...beats.flatMap((beat) => [beat.cue, beat.good])]) +
-    beats.length * MINUTES_TO_PLAN_A_TURN +
-    answerMinutes(item, form, item.samples.strong[0].slice(0, beats.length))
+    (beats.length + BEATS_RETRIED) * MINUTES_TO_PLAN_A_TURN +
+    BEATS_RETRIED * retry +
+    answerMinutes(item, form, turns)
   );
 }
 
@@ -98,7 +106,8 @@ function formTexts(item: CoreItem, form: Form): Texts {
 
 /** Unrounded, so that items add up. */
 export function estimateItemMinutes(item: Item, form: Form): number {
-  const aroundTask = item.type === 'question' ? [] : formTexts(item, form);
+  // A core item's situation holds too many facts for one pass, so it is read again to answer.
+  const aroundTask = item.type === 'question' ? [] : [item.prompt, ...formTexts(item, form)];
   return reading([item.prompt, ...aroundTask]) + taskMinutes(item, form);
 }
 

@@ -53,7 +53,7 @@ describe('minutes', () => {
     const added = (field) =>
       estimateItemMinutes({ ...rewrite, [field]: words(60) }, 'standard') -
       estimateItemMinutes(rewrite, 'standard');
-    expect(added('modelAnswer')).toBeGreaterThan(5 * added('prompt'));
+    expect(added('modelAnswer')).toBeGreaterThan(5 * added('weakLine'));
   });
 
   it('grows with the form and with the text', () => {

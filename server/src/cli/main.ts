@@ -42,6 +42,11 @@ async function main([name = '', ...args]: string[]): Promise<number> {
   throw new UsageError(`${problem}. Choose from: ${Object.keys(COMMANDS).join(', ')}.`);
 }
 
+// A reader such as `head` may close the pipe early, which is no failure of the command.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 try {
   process.exitCode = await main(process.argv.slice(2));
 } catch (error) {

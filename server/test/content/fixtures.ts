@@ -13,7 +13,7 @@ export function filler(count = 10) {
   );
 }
 
-const explanation = () => ({ why: filler(60), limits: filler(60), senior: filler(60) });
+const explanation = () => ({ why: filler(65), limits: filler(65), senior: filler(60) });
 
 const options = (count) =>
   Array.from({ length: count }, (_, index) => ({
@@ -26,7 +26,7 @@ export const question = () => ({ type: 'question', prompt: filler(), options: op
 
 export const scenario = () => ({
   type: 'scenario',
-  prompt: filler(120),
+  prompt: filler(125),
   options: options(4),
   explanation: explanation(),
   easier: { hint: filler(), dropOption: 1 },
@@ -35,7 +35,7 @@ export const scenario = () => ({
 
 export const spotGap = (flawedLine = 0, lineCount = 6) => ({
   type: 'spot_gap',
-  prompt: filler(120),
+  prompt: filler(125),
   lines: Array.from({ length: lineCount }, () => ({ text: filler() })),
   flawedLine,
   betterLine: filler(),
@@ -77,7 +77,7 @@ const WEAK_TALK = [
 
 export const rewrite = () => ({
   type: 'rewrite',
-  prompt: filler(120),
+  prompt: filler(125),
   weakLine: 'Do better with the paperwork in future.',
   rubric: rubric(),
   modelAnswer: STRONG_TALKS[0].join(' '),
@@ -97,7 +97,7 @@ const beat = (wants) => ({
 
 export const roleplay = () => ({
   type: 'roleplay',
-  prompt: filler(120),
+  prompt: filler(125),
   counterpart: { name: 'Ines', role: 'Accounts clerk', motive: filler() },
   opening: filler(),
   beats: ['asks', 'figure', 'when'].map(beat),

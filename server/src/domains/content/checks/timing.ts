@@ -26,7 +26,8 @@ export function checkUnitMinutes(unit: PlacedUnit): Fault[] {
   if (average >= DAY_MINUTES.min && average <= DAY_MINUTES.max) return [];
   const message =
     `Averages ${average.toFixed(1)} minutes with Daily Practice, outside ` +
-    `${DAY_MINUTES.min}–${DAY_MINUTES.max} (by lesson: ${dayMinutes(unit).join(', ')})`;
+    `${DAY_MINUTES.min}–${DAY_MINUTES.max} (by lesson: ${dayMinutes(unit).join(', ')}). ` +
+    'Written items and the length of their model answers count most';
   return [faultAt(unit, message)];
 }
 

@@ -26,7 +26,8 @@ function commits(detect: Detector): Detector {
   return (plain) => detect(plain) && !hedges(plain) && !givesIn(plain);
 }
 
-const NOT_YET_PAST = new RegExp(`${WAIVED.source}|${PAST.source}`);
+const ALL_FILLER = new RegExp(phrases.FILLER, 'g');
+const WAIVED_OR_PAST = new RegExp(`${WAIVED.source}|${PAST.source}`);
 
 const DETECTORS: Record<Exclude<Move, Avoidance>, Detector> = {
   'asks-question': says(phrases.QUESTION),
@@ -35,7 +36,7 @@ const DETECTORS: Record<Exclude<Move, Avoidance>, Detector> = {
   'states-observation': commits(says(phrases.OBSERVATION)),
   'names-impact': means(phrases.IMPACT),
   'gives-number': says(phrases.NUMBER),
-  'gives-date': commits((plain) => affirms(plain, phrases.DATE, NOT_YET_PAST)),
+  'gives-date': commits((plain) => affirms(plain, phrases.DATE, WAIVED_OR_PAST)),
   'makes-request': commits(means(phrases.REQUEST)),
   'offers-alternative': (plain) => means(phrases.ALTERNATIVE)(plain) && !givesIn(plain),
   recommends: commits(means(phrases.RECOMMENDATION)),
@@ -85,5 +86,7 @@ export function sentencesMaking(move: Exclude<Move, Avoidance>, sentences: Sente
     const lastSurrender = sentences.map(({ plain }) => givesIn(plain)).lastIndexOf(true);
     candidates = sentences.slice(lastSurrender + 1);
   }
-  return candidates.filter(({ plain }) => !isHostile(plain) && DETECTORS[move](plain));
+  return candidates.filter(
+    ({ plain }) => !isHostile(plain) && DETECTORS[move](plain.replace(ALL_FILLER, '').trim()),
+  );
 }

@@ -8,7 +8,8 @@ const MONTH =
   'jan(?:uary)?|feb(?:ruary)?|march|apr(?:il)?|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?';
 const SPAN = '(?:min|minute|hour|hr|day|night|week|fortnight|month|quarter|sprint|year|shift)s?';
 const ACTION =
-  '(?:send|share|tell|give|bring|put|get|make|take|add|run|check|confirm|book|set|call|email|message|ping|text|flag|write|draft|review|update|fix|move|keep|stop|start|use|show|ask|pick|choose|approve|sign|reply|hold|pause|cut|drop|come|talk|meet|try|test|list|schedule|prepare|finish|raise|include|wait|go|focus|lead|own|handle|agree|decide|look|pull|sit|walk|pair|report|follow|circulate|post|speak|cover|let|do|have|work|sort|chase|track|build|ship|open|leave|log|read|plan|redo|rerun|revisit|escalate|deliver|invite|spend|name|mark|note|ring|join|offer|present|measure|compare|arrange|find|change)';
+  '(?:send|share|tell|give|bring|put|get|make|take|add|run|check|confirm|book|set|call|email|message|ping|text|flag|write|draft|review|update|fix|move|keep|stop|start|use|show|ask|pick|choose|approve|sign|reply|hold|pause|cut|drop|come|talk|meet|try|test|list|schedule|prepare|finish|raise|include|wait|go|focus|lead|own|handle|agree|decide|look|pull|sit|walk|pair|report|follow|circulate|post|speak|cover|let|do|have|work|sort|chase|track|build|ship|open|leave|log|read|plan|redo|rerun|revisit|escalate|deliver|invite|spend|name|mark|note|ring|join|offer|present|measure|compare|arrange|find|change|switch|swap|close|phone|load|remove|copy|attach|record|split|launch|delay|buy|hire|fund|push|save|pay|verify|replace|loop|warn|contact|reach|set|order|turn|roll|count|interview|map|skip|aim|stick|block)';
+const IMPERATIVE = `^(?:just |first |do not )?${ACTION} (?:me|us|it|them|him|her|the|a|an|your|this|that|these|those|with|to|for|on|in|up|each|every|all|any|option|#)`;
 const WH = '(?:what|how|why|which|where|when|who)';
 const LEAD = '^(?:_ ){0,2}';
 
@@ -39,7 +40,7 @@ export const ACKNOWLEDGEMENT = anyOf(
   '(?:that|it|this) (?:sounds|must|makes sense)|^sounds (?:like|_)|makes sense|you (?:are|were) (?:_ )?right|you have a point|understood|understandabl[ey]|no wonder|point taken|^(?:totally )?get (?:it|that|why)|^(?:agreed|fair|true|got it|appreciate)',
   '(?:fair|good|valid|reasonable|real|legitimate) (?:point|enough|concern|worry|question|challenge|ask)|(?:that|it) is (?:a |really |[a-z]+ly )?(?:fair|true|tough|hard|rough|frustrating|lot|stressful|reasonable)',
   'thanks? (?:you )?for (?:telling|raising|flagging|sharing|being|saying|explaining|letting|bringing|asking|the)|sorry (?:to hear|you|that|about|it|this)',
-  'you (?:are|feel|felt|sound|seem|have been|were) (?:_ ){0,2}(?:worried|frustrated|upset|concerned|stretched|swamped|under|saying|disappointed|angry|annoyed|tired|busy|juggling|carrying|dealing)|what i am hearing|^so (?:you|your|the (?:worry|concern|issue))',
+  'you (?:are|feel|felt|sound|seem|have been|were) (?:_ ){0,2}(?:worried|frustrated|upset|concerned|stretched|swamped|under|saying|disappointed|angry|annoyed|tired|busy|juggling|carrying|dealing)|what i am hearing|(?:not|never) your fault|i do not blame|i would (?:have (?:_ ){1,4}too|be (?:_ ){1,2}too|(?:feel|have done) the same)|in your (?:shoes|position|place)|that explains|^so (?:you|your|the (?:worry|concern|issue))',
 );
 
 const HAPPENED =
@@ -59,6 +60,7 @@ export const IMPACT = anyOf(
   'so (?:that )?(?:now )?(?:_ ){1,3}(?:could|can|did|will|had|was|were|got|went|never|missed|[a-z]{2,}ed(?<!need))',
   '(?:which|that|this|it) (?:_ )?(?:left|leaves|made|makes|puts?|push*|forc*|gave|gives|helped|helps|lets?|kept|keeps|stop*|sets?|took|freed|frees)|leaving|(?:will|would|could) (?:miss|slip|fail|break|leave|push|delay)',
   '(?:client|customer|patient|user|team|people|staff|they|we|he|she|nobody)s? (?:_ ){0,2}(?:wait*|complain*|could not|miss*|left|stopped|stuck|confused|escalated|cancel*|went quiet|gave up)|otherwise',
+  'because of (?:that|this|it|you|your)|thanks to|(?:that|which) is why|on hold|paused|stalled|froze*|set (?:us|them|it) back|behind schedule|complaints?',
 );
 
 export const NUMBER = anyOf(
@@ -78,7 +80,8 @@ export const REQUEST = anyOf(
   '(?:can|could|would|will) you|(?:can|could|shall) we|(?:can|could|may) i (?:have|get|ask)|please|let us',
   '(?:i|we) (?:really |do |will |would |just )?(?:need|want|expect|ask|request)(?! to (?:say|thank|be))|(?:i|we) would (?:like|love|appreciate)|(?:i am|we are) asking|my (?:ask|request)',
   'you (?:will )?(?:need|have) to|are you (?:able|willing|ok|happy) to|would (?:it be possible|help if)|from now on|going forward|next time|in future|make sure|^need',
-  `^${ACTION} (?:me|us|it|them|him|her|the|a|an|your|this|that|with)`,
+  '(?:has|have|needs?) to (?:be|happen|go|get)|must(?! have| be (?:hard|tough|frustrating))|(?:is|are) (?:now )?(?:required|mandatory)|mind [a-z ]{2,12}ing|any chance (?:you|we|of)|(?:needs|gets) (?:a|an|the|checking)',
+  IMPERATIVE,
 );
 
 export const ALTERNATIVE = anyOf(
@@ -91,7 +94,7 @@ export const RECOMMENDATION = anyOf(
   'recommend*|(?:i|we) (?:would |strongly )?(?:suggest|propose|advise|vote|favou?r|prefer|choose|pick)|my (?:advice|suggestion|proposal|call|vote|pick|view|take|preference|decision|choice|plan)',
   `we (?:should|need to|ought to|must)|you should|i would (?:not |rather |say )?(?:${ACTION}|back|launch|stick|delay|buy|hire|fund|switch|prioriti[sz]e)|let us|i (?:think|say|believe) we|go(?:ing)? with`,
   '(?:best|better|right|safer|safest) (?:option|choice|move|call|bet|route|way|path)|(?:i|we) have (?:decided|chosen)|(?:we are|i am) (?:going to|choosing|picking)|we will|i want (?:us )?to|i am (?:asking|proposing|suggesting)',
-  `^(?:${ACTION}|launch|delay|buy|hire|fund|switch) (?:the|a|an|with|for|it|option|#)`,
+  IMPERATIVE,
 );
 
 export const REASON = anyOf(
@@ -129,14 +132,15 @@ export const OWNER = anyOf(
 export const NEXT_STEP = anyOf(
   `(?:i|we) (?:will|am going to|are going to|can|could) (?:then |also |now |first )?${ACTION}|(?:i|we) will (?!not|see|be|try)_|let (?:us|me) (?!see|know|hope)_`,
   `(?:can|could|shall|should) (?:we|i)|(?:can|could|would|will) you ${ACTION}|next steps?|first step|follow up|check in|catch up|how about|why do not we|i (?:suggest|propose)|please ${ACTION}`,
-  `_ will ${ACTION}|(?:i am|we are) (?:sending|booking|setting|calling|putting|scheduling)|^${ACTION} (?:me|it|the|a|your)|would like (?:us |you )?to ${ACTION}`,
+  `_ will ${ACTION}|(?:i am|we are) (?:sending|booking|setting|calling|putting|scheduling)|would like (?:us |you )?to ${ACTION}|(?:next time|from now on) ~ (?:i|we) ${ACTION}|, (?:i|we) ${ACTION} you`,
+  IMPERATIVE,
 );
 
 export const OWNERSHIP = anyOf(
   '(?:my|our) (?:own )?(?:mistake|fault|error|bad|miss|oversight|responsibility|call|decision|failure|apolog*)|(?:is|was|are) (?:all )?(?:on (?:me|us)|mine|down to me)|the (?:mistake|error|fault) was ours',
   '(?:i|we) (?:will |fully )?(?:own|take (?:full )?(?:responsibility|ownership|the blame))|i am (?:responsible|accountable)|(?:i|we) (?:should|ought to|could) (?:not )?have|(?:i|we) (?:was|were) (?:wrong|late|unclear|too|not clear)',
   '(?:i|we) (?:have )?(?:missed|forgot|failed|overlooked|underestimated|mis[a-z]+|messed|screwed|dropped|caused|broke|skipped|rushed|let you|got (?:_ ){1,3}wrong|made (?:a|an|the|that) (?:_ )?(?:mistake|error|call)|sent the wrong)',
-  'i (?:did not|never) (?:check|tell|flag|ask|give|make|explain|catch|test|share|warn|raise|say)|(?:i|we) apologi[sz]e|sorry (?:i|we|for|that (?:i|we))',
+  '(?:i|i(?: _){1,8} and) (?:did not|never) (?:check|tell|flag|ask|give|make|explain|catch|test|share|warn|raise|say)|(?:i|we) apologi[sz]e|sorry (?:i|we|for|that (?:i|we)|about (?:that|the))|sorry , (?:i|that)|i am (?:so |really )?sorry$',
 );
 
 export const FIRMNESS = anyOf(
@@ -155,8 +159,16 @@ export const CHECK = anyOf(
 );
 
 export const CREDIT = anyOf(
-  'thanks?(?! but| in advance)|grateful|appreciat*|credit|kudos|well done|hats off|shout ?out|congrat*|proud of|impress*|props',
+  'thanks?(?! but| in advance)|grateful|appreciat*|credit|kudos|well done|hats off|shout ?out|congrat*|proud of|impress*|props|down to you|because of you|you went (?:above|out of)',
   '(?:great|good|nice|excellent|strong|solid|brilliant|fantastic|careful|thorough|hard|smart|sharp) (?:work|job|catch|call|idea|effort|analysis|thinking|draft|start|instinct|spot)',
   '(?:you|she|he|they) (?:have |really )?(?:did (?:a |really |so )?(?:well|great|good)|nailed|saved|caught|spotted|handled|built|led|solved|earned|deserve*|worked (?:so |really )?hard|put (?:in|a lot))',
   'your (?:_ ){1,3}(?:is|was|were|are|has been) (?:really |very |so )?(?:great|good|strong|excellent|clear|solid|helpful|spot on|thorough)|(?:your|her|his|their|was _) idea|i (?:really )?(?:liked?|loved?|value) (?:how|the|your|that|what)|made (?:a|the) (?:real |big )?difference|(?:was|is) (?:_ )?who|deserves?',
+);
+
+/** Stock phrases that have the form of a move and none of its content. */
+export const FILLER = anyOf(
+  '(?:please |can you |could you |you need to |i need you to |let us |(?:i|we) will )?(?:just |try to )?(?:be (?:more |a bit more )?(?:careful|mindful|proactive|professional|aware|better)|do (?:better|your best)|try harder|step (?:it )?up|sort it out|work harder|keep it up)(?: (?:with|about|of)(?: _){1,6})?(?: in (?:the )?future| next time| going forward| from now on)?',
+  '(?:let us |(?:i|we) (?:will|should|can|need to) )?(?:circle back|touch base|leverage|synergi[sz]e|move the needle|keep (?:you (?:posted|updated|in the loop)|(?:it|that) in mind|an eye on)|look into (?:it|this|that)|figure (?:it|something) out|think about it)',
+  '(?:an?|huge|big|real|great|negative|positive|drive|some) impact(?= ?,|$| on (?:things|everyone|the (?:team|business)))|(?:impact|affect)* (?:_$|the (?:team|business)$)|cost us$|caus* (?:some )?(?:issues|problems)$',
+  'let me know if you (?:have|need) any*|thanks for (?:your )?(?:understanding|patience)',
 );

@@ -68,7 +68,7 @@ function reactionTo({ turn, problem }: ReadTurn, beat: Beat, task: Task): Reacti
   const wanted = task.rubric.find(({ id }) => id === beat.wants);
   if (!wanted) return 'miss';
   if (isAvoidance(wanted.move) && wordsIn(turn).length < MIN_WORDS_FOR_RESTRAINT) return 'miss';
-  return judge(wanted, [turn]).met ? 'good' : 'miss';
+  return judge(wanted, [turn], task.modelAnswer).met ? 'good' : 'miss';
 }
 
 /** Replays the conversation from its start, so the same turns always get the same replies. */

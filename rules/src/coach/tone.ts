@@ -13,7 +13,7 @@ const TRAIT =
   'lazy|careless|sloppy|unprofessional|irresponsible|unreliable|selfish|arrogant|rude|hopeless|useless|incompetent|clueless|disorgani[sz]ed|unreasonable|dramatic|childish|difficult|defensive|negative|dismissive|aggressive|toxic|naive|a liar|the problem';
 
 const BLAME = anyOf(
-  '(?:your|his|her|their)(?: own| team| teams)? (?:fault|mess|incompetence|negligence|laziness|carelessness)',
+  '(?:your|his|her|their)(?: own| team| teams)? (?:fault|mess|incompetence|negligence|laziness|carelessness|careless|sloppy|lazy|stupid)',
   '(?<!\\b(?:my|our|nobody|nobodys|anyone|anyones|1|whose|at|a|the|no) )fault(?= ?,|$)',
   `(?:you|he|she|they|your team) (?:are|is|were|was|have been|seem|come across as)(?: (?:so|too|just|really|being|very|always|a bit|[a-z]+ly)){0,3} (?:${TRAIT})`,
   '(?:that|this|it|work) (?:is|was)(?: just| so| really| [a-z]+ly)? (?:lazy|sloppy|careless|unprofessional|ridiculous|pathetic|stupid|nonsense|rubbish|garbage|a joke)',
@@ -22,14 +22,14 @@ const BLAME = anyOf(
   'you (?:clearly |obviously |just )?(?:do not|did not|can not be) (?:care|bother*|even)|you (?:clearly|obviously) (?:do|did|have|can) not',
   'you should have (?:known|[a-z]+ed|told|done|thought|caught|said)|(?<!\\b(?:is|was) )because of you|(?:this|that|it) is (?:all )?on you|(?:you|they) are to blame',
   'what is wrong with you|what were you thinking|why (?:can|could) not you|how could you (?:let|miss|not|be|forget)|how many times do i',
-  'your (?:bad |poor )?attitude|(?:bad|poor) attitude|not my (?:fault|problem)|as usual you|get your act together|sick (?:and tired )?of (?:you|your|this)',
+  'your (?:bad |poor )?attitude|(?:bad|poor) attitude|not my (?:fault|problem)|as usual you|get your act together|do not (?:screw|mess) (?:it |this )?up|i am fed up|you should know better|sick (?:and tired )?of (?:you|your|this)',
 );
 
 const RUDE = anyOf(
   'or else$|or you are (?:out|fired|done|gone)|you are fired|you will (?:regret|be sorry|pay for this)|(?:get|have) you fired',
   '(?:find|look for) (?:another|a new) job|do (?:as|what) (?:i say|you are told)|because i said so|do your job',
   'i do not care(?! (?:who|which|whether))|^deal with it$|get over it|grow up|tough luck|end of (?:story|discussion)|^whatever$',
-  'stop (?:whining|complaining|moaning|making excuses|wasting|being)|no (?:more )?excuses|wasting my time|who cares|none of your business',
+  'stop (?:whining|complaining|moaning|making excuses|wasting|being)|no (?:more )?excuses|(?:no|not an) excuse$|or there will be consequences|wasting my time|who cares|none of your business',
 );
 
 const HEDGE = anyOf(
@@ -39,7 +39,7 @@ const HEDGE = anyOf(
   'no (?:worries|problem|pressure) (?:if|either)|no (?:rush|pressure|big deal|biggie)|not a (?:big|huge) deal|feel free to ignore',
   '(?:if|when|whenever) you (?:get|have) (?:a chance|the chance|time|a moment)|whenever you can|if (?:at all )?possible|if it is not too much',
   'at some (?:point|stage)|sorry to (?:bother|bug|be a pain)|hate to ask|(?:will|can) try (?:to|and|my)|do (?:my|our) best|fingers crossed',
-  'might (?:want to|be (?:worth|good|nice|an idea))|should (?:probably|be (?:fine|ok))|see what (?:i|we) can do|a (?:little|tiny) bit',
+  'if you (?:could|can) try|a bit more$|might (?:want to|be (?:worth|good|nice|an idea))|should (?:probably|be (?:fine|ok))|see what (?:i|we) can do|a (?:little|tiny) bit',
 );
 
 const CAVING = anyOf(

@@ -55,7 +55,7 @@ const SYNONYMS = `
   tell inform notify, warn flag alert, outage downtime, problem issue trouble, sorry apologise apology,
   thanks appreciate grateful, quick fast, trust confidence credibility, workload capacity bandwidth,
   quit resign, hire recruit, pay salary wage, refund reimburse, private privately, risk danger,
-  swap switch, coach mentor, doc document, spec specification, repeat recur`;
+  swap switch, phone ring telephone, bill invoice, coach mentor, doc document, spec specification, repeat recur`;
 
 const HEADWORDS = new Map(
   SYNONYMS.split(',').flatMap((group) => {
@@ -86,7 +86,8 @@ const GENERIC = new Set(
   thing way good great well right next last first new help thanks sorry talk meeting plan sure
   really still only again back through understand hear mean happen keep put send look agree sound
   something anything one 1 2 3 end step move forward together problem start instead suggest
-  recommend propose notice feel lot much own set try use check able going fair side every since hi`),
+  recommend propose notice feel lot much own set try use check able going fair side every since hi
+  year cost risk impact`),
 );
 
 export function topicsOf(text: string): Set<string> {

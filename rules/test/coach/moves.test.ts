@@ -22,7 +22,7 @@ const PHRASINGS: Record<Move, [makes: string, lacks: string]> = {
   ],
   'names-impact': [
     'That meant a rerun.|so finance couldnt close|We lost the slot.|ana had to redo it|It saved us a day.|the client was left waiting',
-    'It was late.|There was no impact.|Please be on time.',
+    'It was late.|There was no impact.|Please be on time.|It had a huge impact.',
   ],
   'gives-number': [
     'It costs $4,000.|about twelve percent|half the orders|one week more|40k',
@@ -33,8 +33,8 @@ const PHRASINGS: Record<Move, [makes: string, lacks: string]> = {
     'As soon as possible.|No need to decide by Friday.|It broke last Tuesday.|Hopefully Friday.|We may slip.',
   ],
   'makes-request': [
-    'Could you resend it?|pls flag it earlier|I need the draft.|id like a heads up|Send me the list.',
-    'It would be nice.|Could you maybe look at some point?|I am not asking for anything.',
+    'Could you resend it?|pls flag it earlier|I need the draft.|id like a heads up|Send me the list.|switch to the new form|it has to be signed',
+    'It would be nice.|Could you maybe look at some point?|I am not asking for anything.|Please be more careful next time.',
   ],
   'offers-alternative': [
     'What if we phase it?|i can do a summary instead|how about june|Happy to review a draft.',
@@ -95,7 +95,7 @@ const PHRASINGS: Record<Move, [makes: string, lacks: string]> = {
 };
 
 function makes(move: Move, text: string) {
-  return judge({ id: 'c', label: 'Label', tip: 'Tip', move }, [sentencesOf(text)]).met;
+  return judge({ id: 'c', label: 'Label', tip: 'Tip', move }, [sentencesOf(text)], '').met;
 }
 
 describe.each(MOVES)('%s', (move) => {

@@ -7,6 +7,7 @@ const grade = (answer: string) => gradeRewrite(rewrite, 'standard', answer);
 describe('gradeRewrite', () => {
   it.each([
     rewrite.modelAnswer,
+    'Morning Omar, hope the move went smoothly. Awkward subject: the inventory report landed on Thursday, which left the warehouse crew idle and a buyer fuming. Would you ping me whenever a deadline looks shaky?',
     'hey omar the report came in 2 days late so the warehouse couldnt order anything, can u give me a heads up next time',
     'I noticed that the stock count arrived on Thursday. As a result a customer had to wait. Please tell me early when it is at risk.',
   ])('passes: %s', (answer) => expect(grade(answer).score).toBeGreaterThanOrEqual(0.75));
@@ -15,6 +16,7 @@ describe('gradeRewrite', () => {
     'Maybe the report could be a bit earlier, no worries if not.',
     'You never send the report on time and the warehouse mess is your fault.',
     'Going forward, let us leverage synergies to drive impact across the business.',
+    `${rewrite.modelAnswer} You are so careless.`,
     'Omar, please do better with the stock report.',
     'I noticed the lesson plan was missing on Monday. That meant the pupils lost an hour and a parent complained. Can you upload it tonight?',
   ])('fails: %s', (answer) => expect(grade(answer).score).toBeLessThanOrEqual(0.4));
@@ -43,6 +45,10 @@ describe('gradeRewrite', () => {
       [false, null],
       [false, 'You’re so careless!'],
     ]);
+  });
+
+  it("finds an impact that has no marker word, by the model answer's content", () => {
+    expect(grade('The warehouse has no pallets now.').criteria[1]?.met).toBe(true);
   });
 
   it('gives nothing for avoiding blame alone', () => {

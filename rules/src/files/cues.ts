@@ -11,6 +11,8 @@ const TOPIC =
   'experiences?|employment(?:history)?|history|education|skills?|summary|profile|objective|about(?:me)?|contacts?(?:me|details|info|information)?|details|projects|languages|certifications?|certificates|awards|honou?rs|achievements|interests|hobbies|references|publications|volunteering|expertise|competencies|strengths|tools|links|courses|training|qualifications';
 const HEADING = new RegExp(`^(?:${QUALIFIER})?(?:${TOPIC})(?:(?:and|&)[a-z]+)?:?$`);
 const YEAR = /\b(?:19|20)\d\d\b|['’]\d\d\b|\b\d\d?\/\d\d\b|^(?:present|current|now|today)$/i;
+const MONTH_AT_END =
+  /\b(?:(?:Jan|Feb)(?:r?uary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|(?:Sept?|Oct|Nov|Dec)(?:ember|ober)?)\.?$/;
 
 export function looksLikeHeading(text: string): boolean {
   return text.length <= 60 && !/^[a-z]/.test(text) && HEADING.test(squeeze(text));
@@ -18,6 +20,7 @@ export function looksLikeHeading(text: string): boolean {
 
 /** A date or a period, perhaps with a place, but not a sentence that mentions a year. */
 export function looksLikeDate(text: string): boolean {
+  if (MONTH_AT_END.test(text) && !text.includes(' ')) return true;
   if (text.length > 48 || text.startsWith(BULLET) || !YEAR.test(text)) return false;
   return (text.match(/[A-Za-z]{3,}/g) ?? []).length <= 4;
 }
@@ -32,10 +35,11 @@ export function joinCellLines(lines: readonly string[]): string {
 
 /** True when the wording alone shows that `next` carries on from `text`. */
 export function runsOn(text: string, next: string): boolean {
-  const ending = text.slice(-5);
+  const ending = text.slice(-12);
+  if (MONTH_AT_END.test(ending) && /^(?:19|20)\d\d\b/.test(next)) return true;
   return (
-    /(?:[-–—,&/]|\s(?:to|and|of|the|for|in|with))$/.test(ending) ||
-    /^(?:[a-zà-ÿ]+(?![A-Za-z])|[-–—] ?(?:\d|\w+ \d{4}$|present$|Present$))/.test(next)
+    /(?:[-–—,&]|[A-Z ]\/|\s(?:to|and|of|the|for|in|with))$/.test(ending) ||
+    /^(?:[a-zà-ÿ]+(?![\wà-ÿ@]|[.:]\S)|[-–—] ?(?:\d|\w+ \d{4}$|present$|Present$))/.test(next)
   );
 }
 

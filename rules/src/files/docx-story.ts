@@ -80,8 +80,10 @@ export class StoryReader implements XmlListener {
     }
     const name = this.path.pop();
     if (name === 'p') this.endParagraph();
-    else if (name === 'tc') this.tables.at(-1)?.at(-1)?.cells.push(finish(this.containers.pop()));
-    else if (name === 'txbxContent') {
+    else if (name === 'tc') {
+      const cell = finish(this.containers.pop());
+      this.tables.at(-1)?.at(-1)?.cells.push(cell);
+    } else if (name === 'txbxContent') {
       append(this.paragraphs.at(-1)?.boxes ?? this.root.lines, finish(this.containers.pop()));
     } else if (name === 'tbl') {
       const rows = (this.tables.pop() ?? []).filter((row) => !row.deleted);

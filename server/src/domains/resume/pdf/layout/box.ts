@@ -1,4 +1,10 @@
-import { BULLET, CELL_BREAK, looksLikeHeading, runsOn } from '@career/rules/files/cues';
+import {
+  BULLET,
+  CELL_BREAK,
+  looksLikeDate,
+  looksLikeHeading,
+  runsOn,
+} from '@career/rules/files/cues';
 
 /** Text on one baseline, in points, with y growing down the page. */
 export interface Box {
@@ -17,6 +23,7 @@ export type Row<T extends Box = Box> = [T, ...T[]];
 const SAME_BASELINE = 0.45;
 /** In ems: baselines further apart than this are not lines of one paragraph. */
 export const PARAGRAPH_PITCH = 1.75;
+const TYPED_MARK = /^(?:[-–—*·]|\d\d?[.)]) \p{Lu}/u;
 
 export function toRows<T extends Box>(boxes: readonly T[]): Row<T>[] {
   const rows: Row<T>[] = [];
@@ -55,7 +62,9 @@ export function share<T>(items: readonly T[], test: (item: T) => boolean): numbe
 }
 
 export function isBullet(box: Box): boolean {
-  return box.text.startsWith(BULLET);
+  return (
+    box.text.startsWith(BULLET) || (TYPED_MARK.test(box.text) && !looksLikeDate(box.text.slice(2)))
+  );
 }
 
 export function isHeading(box: Box): boolean {
@@ -79,4 +88,9 @@ export function wraps(above: Box | undefined, line: Box | undefined, edge: numbe
   if (/[.:!?]$/.test(above.text) || wordCount(above) < 5) return false;
   const firstWord = line.text.indexOf(' ') + 1 || line.text.length;
   return above.right + ((line.right - line.left) * firstWord) / line.text.length > edge;
+}
+
+/** The index of the line that `note` stands level with, or -1. */
+export function levelIndex(lines: readonly Box[], note: Box): number {
+  return lines.findIndex(({ y, size }) => Math.abs(y - note.y) <= 0.6 * Math.max(size, note.size));
 }

@@ -1,6 +1,7 @@
 import { follows, isHeading, toLine, toRows, widthOf, type Box, type Row } from './box';
 import { findGutter, type Gutter } from './gutters';
-import { attachRail, railSide } from './rails';
+import { attachRail } from './notes';
+import { railSide } from './rails';
 
 /** Lines in reading order, found by cutting along gutters until each part is a single column. */
 export function readingOrder(boxes: readonly Box[]): Box[] {

@@ -8,6 +8,8 @@ const WORD_GAP = 0.12;
 export const GUTTER_GAP = 0.6;
 const MAX_JUSTIFIED_GAP = 4;
 const MAX_BULLET_GAP = 3.5;
+/** This many phrases with one left edge are a column, whatever the gaps before them. */
+const COLUMN_LINES = 4;
 
 const BULLET_GLYPH = /^[•●○◦▪▫■□‣⁃∙▸►▶➢➤➔→✓✔❖◆◇★\uE000-\uF8FF](?![\uE000-\uF8FF])\s*/;
 /** These open a list item only when nothing stands close before them. */
@@ -17,10 +19,20 @@ const LETTER_SPACED = /^(?:[\p{L}&]{1,2} ){2,}[\p{L}:]{1,2}$/u;
 /** Joins a page's runs into phrases: stretches of one line that no gutter can cross. */
 export function toPhrases(runs: readonly Run[]): Box[] {
   const bullets = symbolBullets(runs);
-  return toRows(runs).flatMap((row) => {
-    const touching = joinTouching(withoutOverprints(row), bullets);
-    return joinMarkers(joinJustified(touching));
-  });
+  const rows = toRows(runs).map((row) => joinTouching(withoutOverprints(row), bullets));
+  const edges = tally(rows.flat(), edgeOf);
+  const opensColumn = (box: Box): boolean => (edges.get(edgeOf(box)) ?? 0) >= COLUMN_LINES;
+  return rows.flatMap((row) => joinMarkers(joinJustified(row, opensColumn)));
+}
+
+function edgeOf(box: Box): string {
+  return box.left.toFixed(1);
+}
+
+function tally<T>(items: readonly T[], key: (item: T) => string): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const item of items) counts.set(key(item), (counts.get(key(item)) ?? 0) + 1);
+  return counts;
 }
 
 /** Symbol fonts map their bullet to any letter: it shows as a repeated glyph of a wordless font. */
@@ -30,8 +42,7 @@ function symbolBullets(runs: readonly Run[]): Set<Run> {
     ({ font, text }) => !wordFonts.has(font) && !/[\d|&+,.:/–—-]/.test(text),
   );
   const place = (run: Run): string => `${run.font} ${run.text} ${Math.round(run.left)}`;
-  const counts = new Map<string, number>();
-  for (const run of glyphs) counts.set(place(run), (counts.get(place(run)) ?? 0) + 1);
+  const counts = tally(glyphs, place);
   return new Set(glyphs.filter((run) => (counts.get(place(run)) ?? 0) > 1));
 }
 
@@ -63,8 +74,8 @@ function joinTouching(runs: readonly Run[], bullets: ReadonlySet<Run>): Box[] {
   return phrases;
 }
 
-/** Justified text stretches every space of a line alike, and no gutter matches its neighbour. */
-function joinJustified(phrases: readonly Box[]): Box[] {
+/** Justified text stretches every space of a line alike, which tells them from a gutter. */
+function joinJustified(phrases: readonly Box[], opensColumn: (box: Box) => boolean): Box[] {
   const gaps = phrases.map((box, index) => box.left - (phrases[index - 1]?.right ?? -Infinity));
   const joined: Box[] = [];
   phrases.forEach((box, index) => {
@@ -74,7 +85,7 @@ function joinJustified(phrases: readonly Box[]): Box[] {
       /^[^\sA-Z]+$/.test(between?.text ?? '');
     const stretched = matches(index - 1, phrases[index - 1]) || matches(index + 1, box);
     const last = joined.at(-1);
-    if (last && stretched && gap < MAX_JUSTIFIED_GAP * box.size) {
+    if (last && stretched && !opensColumn(box) && gap < MAX_JUSTIFIED_GAP * box.size) {
       last.text += ` ${box.text}`;
       last.right = box.right;
     } else joined.push({ ...box });

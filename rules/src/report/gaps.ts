@@ -1,0 +1,23 @@
+import { type AssessedSkill, byWeight, LEVEL_VALUES, roundTo, totalWeight } from './report';
+
+export function gapPriority(skill: AssessedSkill): number {
+  return roundTo(skill.weight * (1 - LEVEL_VALUES[skill.level]), 6);
+}
+
+export function gapsByPriority(skills: readonly AssessedSkill[]): AssessedSkill[] {
+  return skills
+    .filter((skill) => skill.level !== 'strong')
+    .sort((a, b) => gapPriority(b) - gapPriority(a) || byWeight(a, b));
+}
+
+/** The points of fit that reaching Strong in this skill would add. */
+export function pointsAtStake(skill: AssessedSkill, skills: readonly AssessedSkill[]): number {
+  return roundTo((100 * gapPriority(skill)) / totalWeight(skills), 1);
+}
+
+export type Importance = 'essential' | 'important' | 'useful';
+
+export function importanceOf(weight: number): Importance {
+  if (weight >= 0.8) return 'essential';
+  return weight >= 0.5 ? 'important' : 'useful';
+}

@@ -3,9 +3,7 @@ import { RESUME_LIMITS, ResumeFileError } from './problem';
 const LINE_END = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // With the u flag the surrogate range matches only halves that have no partner.
 const INVISIBLE =
-  // eslint-disable-next-line no-control-regex
   /[\0-\x08\x0E-\x1F\x7F-\x9F\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFE\uFFFF\uD800-\uDFFF]/gu;
-// eslint-disable-next-line no-control-regex
 const UNMAPPED = /[\0-\x08\x0E-\x1F\uFFFD\uE000-\uF8FF\u{F0000}-\u{10FFFF}]/gu;
 
 /** Makes text safe to store and to match: no invisible characters, and \n for every line end. */

@@ -90,9 +90,13 @@ describe('rails', () => {
 });
 
 describe('lines', () => {
-  it('closes up letter-spaced headings', async () => {
-    expect(await read((pdf) => pdf.text('EXPERIENCE', { characterSpacing: 3 }))).toBe('EXPERIENCE');
-  });
+  it.each([1.5, 3, 5])(
+    'closes up headings with letters %d points apart',
+    async (characterSpacing) => {
+      const text = await read((pdf) => pdf.text('WORK EXPERIENCE', { characterSpacing }));
+      expect(text).toBe('WORK EXPERIENCE');
+    },
+  );
 
   it('reads symbol-font bullets as bullets', async () => {
     const text = await read((pdf) =>

@@ -39,10 +39,18 @@ export function toRows<T extends Box>(boxes: readonly T[]): Row<T>[] {
 /** One line from a row, with a cell break wherever the gap is more than a wide space. */
 export function toLine(row: Row): Box {
   return row.reduce((line, box) => {
-    const spaced =
-      box.left - line.right < box.size || box.text.startsWith('|') || runsOn(line.text, box.text);
+    const spaced = isWordGap(line, box) || box.text.startsWith('|') || runsOn(line.text, box.text);
     return { ...line, text: line.text + (spaced ? ' ' : CELL_BREAK) + box.text, right: box.right };
   });
+}
+
+/** Justified prose can stretch a space to several ems. */
+function isWordGap(line: Box, next: Box): boolean {
+  const gap = (next.left - line.right) / next.size;
+  if (gap < 1) return true;
+  const inProse =
+    /(?:^| )(?:[a-z-]+|\S+\w[.,])$/.test(line.text.slice(-30)) || /^[\d$£€]/.test(next.text);
+  return gap < 3 && inProse && !looksLikeDate(next.text);
 }
 
 export function leftEdge(boxes: readonly Box[]): number {
@@ -55,6 +63,10 @@ export function rightEdge(boxes: readonly Box[]): number {
 
 export function widthOf(boxes: readonly Box[]): number {
   return rightEdge(boxes) - leftEdge(boxes);
+}
+
+export function largestSize(boxes: readonly Box[]): number {
+  return boxes.reduce((size, box) => Math.max(size, box.size), 0);
 }
 
 export function share<T>(items: readonly T[], test: (item: T) => boolean): number {

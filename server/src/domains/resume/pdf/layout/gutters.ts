@@ -15,6 +15,8 @@ export interface Gutter {
 
 /** In ems: below this width a strip may be a chance alignment of spaces. */
 const SURE_GAP = 1.3;
+/** A date centred on its job can sit this many rows from the title that marks the strip's edge. */
+const NEARBY_ROWS = 8;
 
 /** The gutter to cut along first: the tallest, with those between sections far ahead. */
 export function findGutter(rows: readonly Row[]): Gutter | undefined {
@@ -22,13 +24,13 @@ export function findGutter(rows: readonly Row[]): Gutter | undefined {
   const searchedTo = new Map<number, number>();
   let best: Gutter | undefined;
   rows.forEach((row, index) => {
+    const nearby = rows.slice(Math.max(0, index - NEARBY_ROWS), index + NEARBY_ROWS + 1);
     for (const box of row) {
       const key = Math.round(box.left);
       if ((searchedTo.get(key) ?? 0) > index) continue;
       const from = box.left - GUTTER_GAP * Math.min(box.size, 10) + 0.5;
       const x = box.left - 0.5;
-      const hasTextBefore = (near?: Row): boolean => near !== undefined && near[0].right <= from;
-      if (![row, rows[index - 1], rows[index + 1]].some(hasTextBefore)) continue;
+      if (!nearby.some(([first]) => first.right <= from)) continue;
 
       const isClear = (near?: Row): boolean =>
         near?.every(({ left, right }) => right <= from || left >= x) ?? false;
@@ -72,7 +74,10 @@ function isReal({ x, start, end, left, right }: Gutter, size: number): boolean {
   return [left, right].some((side) => side.some(({ text }) => looksLikeDate(text)));
 }
 
-function score({ start, end, left, right, dividesSections }: Gutter): number {
+function score({ x, start, end, left, right, dividesSections }: Gutter): number {
+  // Larger type against the strip is likely a heading that the vocabulary lacks.
+  const bodySize = right.reduce((sum, { size }) => sum + size, 0) / right.length;
+  const opensLarge = right.some((box) => box.left - x < 1.5 && box.size > 1.1 * bodySize);
   const balance = Math.min(left.length, right.length);
-  return (end - start + balance) * (dividesSections ? 4 : 1);
+  return (end - start + balance) * (dividesSections ? 4 : 1) * (opensLarge ? 1.5 : 1);
 }

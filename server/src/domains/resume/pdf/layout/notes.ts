@@ -5,12 +5,11 @@ import {
   leftEdge,
   levelIndex,
   PARAGRAPH_PITCH,
-  rightEdge,
   wordCount,
   wraps,
   type Box,
 } from './box';
-import type { Side } from './rails';
+import { wrappingEdge, type Side } from './rails';
 
 /** A line with more words than this is a sentence rather than a job title. */
 const PROSE_WORDS = 7;
@@ -29,7 +28,7 @@ interface Entry {
 
 /** Puts each rail note with the job that it annotates, never inside a sentence. */
 export function attachRail(main: readonly Box[], rail: readonly Box[], side: Side): Box[] {
-  const entries = toEntries(main);
+  const entries = toEntries(main, rail);
   const after: Box[] = [];
   let group: Box[] = [];
   for (const note of rail) {
@@ -47,12 +46,16 @@ export function attachRail(main: readonly Box[], rail: readonly Box[], side: Sid
   return [...toLines(entries, side), ...after];
 }
 
-function toEntries(main: readonly Box[]): Entry[] {
-  const [margin, edge] = [leftEdge(main.filter((line) => !isHeading(line))), rightEdge(main)];
+function toEntries(main: readonly Box[], rail: readonly Box[]): Entry[] {
+  const margin = leftEdge(main.filter((line) => !isHeading(line)));
+  const edge = wrappingEdge(main, rail);
   return main.map((line, index) => {
     const continues = wraps(main[index - 1], line, edge);
     // Browsers draw list bullets as shapes, which leaves only the indent.
-    const isDetail = continues || isBullet(line) || line.left - margin > 0.8 * line.size;
+    const isIndented = (box: Box, from: number): boolean => box.left - from > 0.8 * box.size;
+    const next = main[index + 1];
+    const opensList = next !== undefined && (isBullet(next) || isIndented(next, line.left));
+    const isDetail = continues || isBullet(line) || (isIndented(line, margin) && !opensList);
     return { line, continues, isDetail, notes: [], before: [] };
   });
 }

@@ -1,4 +1,4 @@
-import { BULLET } from '@career/rules/files/cues';
+import { BULLET, spellOut } from '@career/rules/files/cues';
 import { toRows, type Box, type Row } from './box';
 import type { Run } from './runs';
 
@@ -6,6 +6,7 @@ import type { Run } from './runs';
 const WORD_GAP = 0.12;
 /** PDF.js keeps text in one item across gaps of up to 0.6 em, so no gutter is narrower. */
 export const GUTTER_GAP = 0.6;
+const SPACED_WORD_GAP = 1.8;
 const MAX_JUSTIFIED_GAP = 4;
 const MAX_BULLET_GAP = 3.5;
 /** This many phrases with one left edge are a column, whatever the gaps before them. */
@@ -60,8 +61,11 @@ function joinTouching(runs: readonly Run[], bullets: ReadonlySet<Run>): Box[] {
   runs.forEach((run, index) => {
     const last = phrases.at(-1);
     const gap = last ? (run.left - last.right) / Math.min(run.size, last.size) : Infinity;
-    const text = closeLetterSpacing(run.text);
-    if (last && gap < GUTTER_GAP) {
+    const isSpaced = isLetterSpaced(runs[index - 1]?.text ?? '');
+    const joinsHeading =
+      isSpaced && gap < SPACED_WORD_GAP && run.text.split(' ').every((part) => part.length < 3);
+    const text = joinsHeading ? spellOut(run.text) : closeLetterSpacing(run.text);
+    if (last && (gap < GUTTER_GAP || joinsHeading)) {
       last.text += (gap > WORD_GAP ? ' ' : '') + text;
       last.right = Math.max(last.right, run.right);
       if (text.length > last.text.length / 2) Object.assign(last, { y: run.y, size: run.size });
@@ -106,9 +110,11 @@ function joinMarkers(phrases: readonly Box[]): Box[] {
   return joined.filter(({ text }) => text !== BULLET.trim());
 }
 
-/** "E X P E R I E N C E" becomes one word. Kerning can leave a few letters in pairs. */
+/** As in "E X P E R I E N C E". Kerning can leave a few letters in pairs. */
+function isLetterSpaced(text: string): boolean {
+  return LETTER_SPACED.test(text) && text.length < 2.4 * text.split(' ').length;
+}
+
 function closeLetterSpacing(text: string): string {
-  if (!LETTER_SPACED.test(text)) return text;
-  const closed = text.replaceAll(' ', '');
-  return closed.length <= 1.4 * text.split(' ').length ? closed : text;
+  return isLetterSpaced(text) ? spellOut(text) : text;
 }

@@ -2,6 +2,7 @@ import { looksLikeDate, runsOn } from '@career/rules/files/cues';
 import {
   isBullet,
   isHeading,
+  largestSize,
   leftEdge,
   levelIndex,
   rightEdge,
@@ -27,6 +28,12 @@ export function railSide({ left, right, dividesSections }: Gutter): Side | undef
   return isRail(leftLines, rightLines, 'left', dividesSections) ? 'left' : undefined;
 }
 
+/** Where the main text wraps. With a label for every line, even the longest has not wrapped. */
+export function wrappingEdge(main: readonly Box[], rail: readonly Box[]): number {
+  const isTable = rail.length === main.length && !rail.some(({ text }) => looksLikeDate(text));
+  return isTable ? Infinity : rightEdge(main);
+}
+
 function isRail(lines: Box[], main: Box[], side: Side, dividesSections: boolean): boolean {
   const [top, bottom] = [main[0]?.y ?? 0, main.at(-1)?.y ?? 0];
   const beside = lines.filter(({ y, size }) => y > top - size && y < bottom + size);
@@ -38,20 +45,16 @@ function isRail(lines: Box[], main: Box[], side: Side, dividesSections: boolean)
   if (share(notes, isProse) > 0.08) return false;
 
   // A name in large type has contact details beside it, not notes.
-  if (main.some(({ size }) => notes.every((note) => size > 1.9 * note.size)) && main.length <= 4) {
-    return false;
-  }
+  const sizes = [largestSize(main), largestSize(notes)];
+  if (main.length <= 6 && Math.max(...sizes) > 1.9 * Math.min(...sizes)) return false;
 
-  const edge = rightEdge(main);
+  const edge = wrappingEdge(main, beside);
   const isSparse = notes.length <= main.length / 2;
   const opensLine = (note: Box): boolean => {
     const index = levelIndex(main, note);
     const [above, line] = [main[index - 1], main[index]];
     if (!line) return false;
-    if (isBullet(line)) return isSparse;
-    // With a label for every line, even a line that fills the column has not wrapped.
-    const isTable = beside.length === main.length;
-    return isTable ? !runsOn(above?.text ?? '', line.text) : !wraps(above, line, edge);
+    return isBullet(line) ? isSparse : !wraps(above, line, edge);
   };
   const dated = share(notes, ({ text }) => looksLikeDate(text));
   if (dated > 0.5) return true;

@@ -8,9 +8,9 @@ import {
   paragraph as p,
   run,
   table,
-} from '../../../server/test/support/documents';
-import { extractDocxText } from '../../src/files/docx';
-import { RESUME_LIMITS, ResumeFileError } from '../../src/files/problem';
+} from '../support/documents';
+import { extractDocxText } from '@career/rules/files/docx';
+import { RESUME_LIMITS, ResumeFileError } from '@career/rules/files/problem';
 
 const linesOf = async (body, options?) =>
   (await extractDocxText(await packDocx(body, options))).split('\n');

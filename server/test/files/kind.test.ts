@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { makeDocx, makeOleFile, makePdf, makeZip } from '../../../server/test/support/documents';
-import { resumeFileKind } from '../../src/files/kind';
-import { RESUME_LIMITS } from '../../src/files/problem';
+import { makeDocx, makeOleFile, makePdf, makeZip } from '../support/documents';
+import { resumeFileKind } from '@career/rules/files/kind';
+import { RESUME_LIMITS } from '@career/rules/files/problem';
 
 const docx = await makeDocx('Jo Marsh');
 const pdf = await makePdf('Jo Marsh');

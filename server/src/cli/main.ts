@@ -9,6 +9,14 @@ interface Command {
 }
 
 const COMMANDS: Record<string, Command> = {
+  serve: {
+    summary: 'Serve the API and the web app',
+    load: () => import('./serve'),
+  },
+  analyze: {
+    summary: 'Print the gap report and plan for résumé files',
+    load: () => import('./analyze'),
+  },
   'check-content': {
     summary: 'Check the lesson library and name each fault',
     load: () => import('./check-content'),

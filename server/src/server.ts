@@ -43,6 +43,8 @@ const SIGNED_IN_ROUTES = [
   billingRoutes,
 ];
 
+export type Server = Api & { services: Services };
+
 export interface ServerOptions {
   settings: Settings;
   /** A parameter and not a setting, so that tests can move time and no normal start can. */
@@ -101,11 +103,12 @@ async function addRoutes(app: Api, services: Services): Promise<void> {
 }
 
 /** The whole server, ready to `listen` or `inject`. */
-export async function buildServer(options: ServerOptions): Promise<Api> {
+export async function buildServer(options: ServerOptions): Promise<Server> {
   const app = await createHttpServer(options.settings, options.logStream);
   try {
-    await addRoutes(app, await openServices(app, options));
-    return app;
+    const services = await openServices(app, options);
+    await addRoutes(app, services);
+    return Object.assign(app, { services });
   } catch (error) {
     await app.close();
     throw error;

@@ -4,7 +4,8 @@ import { join, resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { StartupError } from './startup-error';
 
-const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
+/** No debug or trace: at those levels, plugins log a request's headers, with its token. */
+const LOG_LEVELS = ['info', 'warn', 'error', 'silent'] as const;
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 /** The app gives up after 30 s, and should get the server's own answer before that. */
 const MAX_COACH_TIMEOUT_MS = 28_000;

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import multipart from '@fastify/multipart';
 import type { ResumeReply } from '@career/rules/api/replies';
 import { RESUME_LIMITS, ResumeFileError } from '@career/rules/files/problem';
@@ -10,13 +11,21 @@ import { readResumeFile } from './read-file';
 import { findResume } from './repository';
 
 const UPLOAD_LIMITS = { fileSize: RESUME_LIMITS.maxBytes, files: 1, fields: 8, fieldSize: 1024 };
+const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 async function receiveFile(request: FastifyRequest): Promise<{ bytes: Buffer; name: string }> {
+  if (Number(request.headers['content-length']) > RESUME_LIMITS.maxBytes + FORM_OVERHEAD_BYTES) {
+    throw new ResumeFileError('file_too_large');
+  }
   try {
     const part = await request.file();
     if (part?.fieldname === 'file') {
-      const bytes = await part.toBuffer();
-      if (part.file.truncated) throw new ResumeFileError('file_too_large');
+      // An upload of undeclared length is refused as it passes the limit, and not at its end.
+      const bytes = await Promise.race([
+        part.toBuffer(),
+        once(part.file, 'limit').then(() => null),
+      ]);
+      if (!bytes || part.file.truncated) throw new ResumeFileError('file_too_large');
       return { bytes, name: part.filename ?? '' };
     }
   } catch (error) {

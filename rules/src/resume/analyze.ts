@@ -6,6 +6,7 @@ import { stancesOf } from './evidence/stance';
 import { substanceOf, voiceOf } from './evidence/voice';
 import { monthOfDay } from './layout/dates';
 import { readPassages } from './layout/passages';
+import { withPlainSpacing } from './layout/spacing';
 import type { SkillFile } from './skill-file';
 import { tokenize } from './words/tokens';
 
@@ -24,7 +25,8 @@ export function createAnalyzer(
   return (text, today) => {
     const thisMonth = monthOfDay(today);
     const sightings = skills.map((): Sighting[] => []);
-    for (const passage of readPassages(text, tokenize(text, isKnown), thisMonth)) {
+    const plain = withPlainSpacing(text);
+    for (const passage of readPassages(plain, tokenize(plain, isKnown), thisMonth)) {
       const { tokens } = passage;
       const cues = cueIndex.find(tokens);
       const voice = voiceOf(passage, cues);

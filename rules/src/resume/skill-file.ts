@@ -36,6 +36,10 @@ const evidenceSchema = z.strictObject({
   titles: phrases,
   /** Actions and what they are done to. */
   pairs: z.array(pairSchema).check(z.maxLength(40)),
+  /** Words of the skill's field, which show it only when several meet in one sentence. */
+  keyWords: phrases,
+  /** The same, at half the weight. */
+  nearWords: phrases,
   /** Phrases whose words do not count for this skill. */
   otherSenses: phrases,
 });

@@ -9,8 +9,7 @@ import {
 } from '../words/grammar';
 import { NUMBER } from '../words/phrase-syntax';
 import { is, type Token } from '../words/tokens';
-
-type Span = { from: number; to: number };
+import type { Span } from './clauses';
 
 const REACH: Record<Link, number> = { head: 8, object: 8, later: 14, near: 24 };
 const ADVERBS = wordSet(

@@ -2,21 +2,29 @@ import type { Link, SkillFile } from '../skill-file';
 import { isFunctionWord } from '../words/grammar';
 import { indexPhrases, type Match, type PhraseIndex } from '../words/phrase-index';
 import { is, type Token } from '../words/tokens';
+import { type FieldWord, nearestSkill } from './field-words';
 import { areLinked } from './links';
 import { NOT_THEIRS, OWN } from './stance';
 import type { Voice } from './voice';
 
 type Pair = { link: Link; implies: boolean };
 type Label = { skill: number } & (
-  | { kind: 'terms' | 'topics' | 'hints' | 'titles' | 'otherSenses' }
-  | { kind: 'first' | 'second'; pair: Pair }
+  { kind: (typeof LISTS)[number] } | { kind: 'first' | 'second'; pair: Pair }
 );
 export type SkillIndex = PhraseIndex<Label>;
 
 /** A sign of one skill in one passage. `isDoing` is false where it is only named or implied. */
 export type Signal = { skill: number; isDoing: boolean; from: number; to: number };
 
-const LISTS = ['terms', 'topics', 'hints', 'titles', 'otherSenses'] as const;
+const LISTS = [
+  'terms',
+  'topics',
+  'hints',
+  'titles',
+  'keyWords',
+  'nearWords',
+  'otherSenses',
+] as const;
 const COMPANY =
   /^(ltd|inc|llc|llp|plc|gmbh|corp|corporation|limited|mutual|holdings|labs|associates|solutions)$/;
 
@@ -35,13 +43,13 @@ export function indexSkills(skills: readonly SkillFile[]): SkillIndex {
   return indexPhrases(groups);
 }
 
-/** "The user research team" and "at Strategy Partners Ltd" name people and firms, not work. */
+/** "The user research team" and "at Strategy Partners Ltd" name people, firms and things, not work. */
 function isPartOfName(tokens: readonly Token[], { from, to }: Match<Label>): boolean {
   const next = tokens[to];
   const continues = next?.pause === 'none' && !isFunctionWord(next);
   if (
     continues &&
-    (/^(team|teams|department|group|firm|company|startup|vendor|agency|consultancy)$/.test(
+    (/^(team|teams|department|group|firm|company|startup|vendor|agency|consultancy|module|page|widget|button|offsite)$/.test(
       next.word,
     ) ||
       (is(next, '@role') && next.form !== 'past' && next.form !== 'ing'))
@@ -72,6 +80,7 @@ export function findSignals(
     return isOtherSense ? NOT_THEIRS : (stances[from] ?? OWN);
   };
   const signals: Signal[] = [];
+  const fieldWords: FieldWord[] = [];
   const firsts: Match<Label>[] = [];
   const seconds = new Map<Pair, Match<Label>[]>();
 
@@ -82,6 +91,9 @@ export function findSignals(
       const others = seconds.get(label.pair);
       if (others) others.push(match);
       else seconds.set(label.pair, [match]);
+    } else if (label.kind === 'keyWords' || label.kind === 'nearWords') {
+      if (voice === 'deed' && stanceOf(match) === OWN)
+        fieldWords.push({ skill: label.skill, isKey: label.kind === 'keyWords', from, to });
     } else if (label.kind !== 'otherSenses' && stanceOf(match) !== NOT_THEIRS) {
       const counts =
         label.kind === 'titles'
@@ -116,5 +128,8 @@ export function findSignals(
       });
     }
   }
+  const isExplained = signals.some((signal) => signal.isDoing);
+  const nearest = nearestSkill(fieldWords, isExplained, tokens.length);
+  if (nearest) signals.push({ ...nearest, isDoing: true });
   return signals;
 }

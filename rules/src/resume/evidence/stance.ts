@@ -1,176 +1,88 @@
-import { isActionWord, isFunctionWord, isPast, startsAction, wordSet } from '../words/grammar';
+import { wordSet } from '../words/grammar';
 import type { Match } from '../words/phrase-index';
-import { NUMBER } from '../words/phrase-syntax';
 import { is, type Token } from '../words/tokens';
+import { actsBefore, clauseStart, reachEnd, type Span } from './clauses';
 import type { Cue } from './cues';
+import { creditedToAgent, othersDeeds } from './other-people';
 
 /** How far a word is the writer's own doing. A lower stance overrides a higher one. */
 export const NOT_THEIRS = 0;
 export const SLIGHT = 1;
 export const OWN = 2;
 
-const TURNS = wordSet('but however although though whereas');
-const SUBORDINATORS = wordSet('while where when as whereas and but though although because after');
 const LEADS_IN = wordSet(
-  'i we and also then have has was am as a an actively occasionally regularly sometimes once only',
+  'i we he she and also then have has was am as a an actively occasionally regularly sometimes once only',
 );
-const OTHERS = wordSet(
-  'colleague coworker teammate others someone agency vendor consultancy partner wife husband predecessor hr legal finance he she they',
-);
+const ASIDES = wordSet('no without rather instead');
+const GROWTH = wordSet('reach grow earn overcome');
 
-function isClauseStart(tokens: readonly Token[], at: number): boolean {
-  const token = tokens[at];
-  return !token || at === 0 || token.pause === 'stop' || TURNS.has(token.word);
+function denied(tokens: readonly Token[], { from, to }: Span): Span {
+  // "Hiring: none" denies what stands before it; "shipped with no outage" only the next words.
+  const isAnswer = tokens[from]?.pause !== 'none' && from > 0 && from < 5 && tokens.length - to < 3;
+  const isAside = ASIDES.has(tokens[from]?.word ?? '') && actsBefore(tokens, from);
+  return { from: isAnswer ? 0 : to, to: reachEnd(tokens, to, isAside ? 'comma' : 'action') };
 }
 
-function clauseStart(tokens: readonly Token[], at: number): number {
-  let start = at;
-  while (!isClauseStart(tokens, start)) start--;
-  return start;
+function isHelpingRole(tokens: readonly Token[], { from, to }: Span): boolean {
+  const word = tokens[from]?.word ?? '';
+  const after = tokens.slice(to, to + 6);
+  // Watching users is research, and helping people grow is mentoring.
+  const watchesUsers =
+    /^(watch|observ|shadow)/.test(word) &&
+    after.slice(0, 4).some((token) => is(token, '@user') || token.word === 'them');
+  const helpsGrow =
+    word.startsWith('help') && after.slice(1).some((token) => GROWTH.has(token.word));
+  const opens =
+    from === 0 || tokens[from]?.pause !== 'none' || LEADS_IN.has(tokens[from - 1]?.word ?? '');
+  return opens && !watchesUsers && !helpsGrow;
 }
 
-/** Where a cue's reach ends: at the next clause, or where the writer starts another action. */
-function reachEnd(
-  tokens: readonly Token[],
-  from: number,
-  stopsAt: 'action' | 'comma' | 'clause',
-): number {
-  for (let at = from; at < tokens.length; at++) {
-    const token = tokens[at];
-    if (at === from && token?.gap.includes(':')) continue;
-    if (isClauseStart(tokens, at) || (at > from && token?.word === 'i')) return at;
-    if (stopsAt === 'comma' && at > from && token?.pause === 'comma') return at;
-    if (stopsAt !== 'clause' && at > from && startsAction(tokens, at)) return at;
+/** The words that a cue takes away from the writer. */
+function disowned(tokens: readonly Token[], cue: Match<Cue>): Span | null {
+  const { label, from, to } = cue;
+  switch (label) {
+    case 'denial':
+      return denied(tokens, cue);
+    case 'wish':
+      return { from: to, to: reachEnd(tokens, to, actsBefore(tokens, from) ? 'action' : 'past') };
+    case 'clauseDenial':
+      return { from: clauseStart(tokens, from), to };
+    case 'handedOn':
+      return cue;
+    case 'bystander': {
+      const opens = !actsBefore(tokens, from) || tokens[from - 1]?.word === 'i';
+      return opens ? { from: from + 1, to: reachEnd(tokens, to, 'comma') } : null;
+    }
+    case 'agent':
+      return creditedToAgent(tokens, cue);
+    default:
+      return null;
   }
-  return tokens.length;
 }
 
-function actsBefore(tokens: readonly Token[], at: number): boolean {
-  return tokens
-    .slice(clauseStart(tokens, at), at)
-    .some(
-      (token, place) =>
-        isPast(token) ||
-        token.word === 'i' ||
-        (place === 0 && isActionWord(token) && !is(token, '@role')),
-    );
-}
-
-function isPerson(token: Token | undefined): boolean {
-  return (
-    is(token, '@role') ||
-    is(token, '@staff') ||
-    is(token, '@team') ||
-    is(token, '@leader') ||
-    OTHERS.has(token?.word ?? '')
-  );
-}
-
-/** Whether someone else is the subject of a verb at `at`: "my manager hired", "while HR ran". */
-function hasOtherSubject(tokens: readonly Token[], at: number): boolean {
-  const [verb, subject] = [tokens[at], tokens[at - 1]];
-  if (!verb || verb.pause !== 'none' || !isPerson(subject) || verb.gap.includes('-')) return false;
-  if (!isPast(verb) && !(verb.form === 'plural' && isActionWord(verb))) return false;
-  for (let start = at - 1; start >= Math.max(0, at - 6); start--) {
-    const token = tokens[start];
-    if (!token || token.word === 'i' || is(token, '@preposition') || isPast(token)) return false;
-    const before = tokens[start - 1];
-    const opensClause = !before || token.pause !== 'none' || SUBORDINATORS.has(before.word);
-    if (!opensClause) continue;
-    const isOwnTeam = /^(my|our)$/.test(token.word) && start === at - 2 && is(subject, '@team');
-    return (
-      !isOwnTeam &&
-      before?.word !== 'as' &&
-      (is(token, '@determiner') || OTHERS.has(token.word) || before?.word === 'while')
-    );
+/** The words that a cue makes a minor part of the writer's work. */
+function lessened(tokens: readonly Token[], cue: Match<Cue>): Span | null {
+  const { label, from, to } = cue;
+  if (label === 'helping' && isHelpingRole(tokens, cue)) {
+    return { from: from + 1, to: reachEnd(tokens, to, 'action') };
   }
-  return false;
+  if (label !== 'slight') return null;
+  const start = tokens[from]?.word === 'under' ? clauseStart(tokens, from) : from;
+  return { from: start, to: reachEnd(tokens, to, 'action') };
 }
 
 /** For each word, whether it is denied, wished for, another's work, a helping role or their own. */
 export function stancesOf(tokens: readonly Token[], cues: readonly Match<Cue>[]): Uint8Array {
   const stances = new Uint8Array(tokens.length).fill(OWN);
-  const lower = (from: number, to: number, stance: number): void => {
-    for (let at = from; at < to; at++) stances[at] = Math.min(stances[at] ?? OWN, stance);
+  const mark = (span: Span | null, stance: number): void => {
+    if (span) stances.fill(stance, span.from, span.to);
   };
   const harmless = cues.filter(({ label }) => label === 'harmless');
-
-  for (const { label, from, to } of cues) {
-    if (label === 'denial' || label === 'wish') {
-      if (harmless.some((cue) => cue.from <= from && from < cue.to)) continue;
-      const isAside =
-        actsBefore(tokens, from) && /^(no|without|rather|instead)$/.test(tokens[from]?.word ?? '');
-      lower(to, reachEnd(tokens, to, isAside ? 'comma' : 'action'), NOT_THEIRS);
-      const isAnswer =
-        tokens[from]?.pause !== 'none' && label === 'denial' && from < 5 && tokens.length - to < 3;
-      if (isAnswer) lower(0, from, NOT_THEIRS);
-    } else if (label === 'clauseDenial') {
-      lower(clauseStart(tokens, from), to, NOT_THEIRS);
-    } else if (label === 'helping') {
-      const opens =
-        from === 0 || tokens[from]?.pause !== 'none' || LEADS_IN.has(tokens[from - 1]?.word ?? '');
-      if (opens) lower(from + 1, reachEnd(tokens, to, 'action'), SLIGHT);
-    } else if (label === 'slight') {
-      lower(from, reachEnd(tokens, to, 'action'), SLIGHT);
-      if (tokens[from]?.word === 'under') lower(clauseStart(tokens, from), from, SLIGHT);
-    } else if (label === 'bystander') {
-      if (!actsBefore(tokens, from) || tokens[from - 1]?.word === 'i')
-        lower(from + 1, reachEnd(tokens, to, 'comma'), NOT_THEIRS);
-    } else if (label === 'agent') {
-      const agent = tokens[to];
-      if (!agent || is(agent, NUMBER) || /^(me|myself|hand)$/.test(agent.word)) continue;
-      if (agent.form === 'ing' && !isPerson(tokens[to + 1]) && !is(agent, '@party')) continue;
-      if (
-        !tokens.slice(to, to + 6).some((token) => isPerson(token) || is(token, '@party')) &&
-        from > 1
-      )
-        continue;
-      let start = from;
-      while (
-        !isClauseStart(tokens, start) &&
-        !is(tokens[start - 1], '@preposition') &&
-        !startsAction(tokens, start - 1)
-      )
-        start--;
-      lower(start, reachEnd(tokens, to, 'comma'), NOT_THEIRS);
-    }
+  for (const cue of cues) mark(lessened(tokens, cue), SLIGHT);
+  for (const cue of cues) {
+    const isHarmless = harmless.some(({ from, to }) => from <= cue.from && cue.from < to);
+    if (!isHarmless) mark(disowned(tokens, cue), NOT_THEIRS);
   }
-
-  tokens.forEach((token, at) => {
-    const before = tokens[at - 1];
-    const isRelative =
-      /^(who|whose)$/.test(token.word) || (/^(that|which)$/.test(token.word) && isPerson(before));
-    if (isRelative && before) {
-      const lead = tokens.slice(clauseStart(tokens, at), at);
-      const isSelf = !lead.some(
-        (word) =>
-          /^(to|with|for|by|alongside|under|beside|from|joined|supported)$/.test(word.word) ||
-          isPast(word),
-      );
-      const isLed =
-        token.word !== 'who' &&
-        lead.some((word, place) => place < 2 && (is(word, '@run') || is(word, '@make')));
-      if (
-        !isSelf &&
-        !isLed &&
-        (isPerson(before) || isPerson(tokens[at - 2]) || actsBefore(tokens, at))
-      ) {
-        lower(at, reachEnd(tokens, at + 2, 'clause'), NOT_THEIRS);
-      }
-    } else if (hasOtherSubject(tokens, at)) {
-      lower(at, reachEnd(tokens, at + 1, 'clause'), NOT_THEIRS);
-    } else if (
-      token.possessive &&
-      is(token, '@team') &&
-      before &&
-      !isFunctionWord(before) &&
-      !is(tokens[0], '@run') &&
-      !is(tokens[0], '@make')
-    ) {
-      let end = at + 1;
-      while (end < tokens.length && !isFunctionWord(tokens[end])) end++;
-      lower(at + 1, end, NOT_THEIRS);
-    }
-  });
+  for (const span of othersDeeds(tokens)) mark(span, NOT_THEIRS);
   return stances;
 }

@@ -46,7 +46,8 @@ export function voiceOf(
     return section === 'skills' && isList(tokens) && !hasFigure(tokens) ? 'claim' : 'deed';
   if (cues.some(({ label, from }) => label === 'claim' && (from < 8 || period.source === 'none')))
     return 'claim';
-  if (speaksAsSelf(tokens)) return 'deed';
+  if (speaksAsSelf(tokens)) return section === 'personal' ? 'claim' : 'deed';
+  if (verb && period.source === 'job' && section !== 'study' && !isList(tokens)) return 'deed';
   if (section === 'study' || section === 'personal') return 'claim';
   if (isList(tokens) && !(period.source === 'job' && hasFigure(tokens))) return 'claim';
   if (section === 'skills' || section === 'summary')

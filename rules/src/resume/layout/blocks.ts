@@ -15,6 +15,15 @@ export function namesJobTitle(tokens: readonly Token[]): boolean {
 /** Whether the words read as a sentence, and not as a name, a title or a short list. */
 export function readsAsSentence(tokens: readonly Token[]): boolean {
   if (speaksAsSelf(tokens)) return true;
+  // A title line is in capitals throughout, whatever small words it holds.
+  if (
+    tokens.length < 12 &&
+    tokens.some((token) => token.casing === 'title') &&
+    tokens.every((token) => token.casing !== 'lower' || token.word.length < 4) &&
+    namesJobTitle(tokens) &&
+    !tokens.some(isPast)
+  )
+    return false;
   const verb = openingVerb(tokens);
   if (verb && isPast(verb)) return tokens.length > 3 || tokens[1]?.casing !== 'title';
   const glue = tokens.filter((token) => isFunctionWord(token) && !/^(of|and|at)$/.test(token.word));
@@ -33,7 +42,7 @@ function endsMidPhrase(line: Line, next: Line, { text }: Page): boolean {
   if (/^[.!?]/.test(between)) return false;
   return (
     /^[-,;(/‐]/.test(between) ||
-    (last?.end === line.end && (isFunctionWord(last) || last.word === 'i'))
+    (last?.end === line.end && (isFunctionWord(last) || /^(i|we|he|she)$/.test(last.word)))
   );
 }
 
@@ -48,19 +57,34 @@ function continues(block: Block, lines: readonly Line[], at: number, page: Page)
     // "From 2015 to 2019 at Acme," goes on; a job's title line does not.
     return isFunctionWord(opening[0]) && block.tokens[0]?.start === block.start;
   }
+  if (
+    isJobLine(line) &&
+    namesJobTitle(line.tokens) &&
+    page.text[line.end] !== '.' &&
+    (line.afterBlank || block.hasBullet || !speaksAsSelf(opening) || first?.casing === 'title')
+  )
+    return false;
   if (isDangling) return true;
   if (!first) return false;
 
   const startsSentences = page.usesCase && opening[0]?.casing !== 'lower';
   const startsLower = first.casing === 'lower' && !/^\d/.test(first.word);
   if (startsSentences && startsLower && first.start === line.start) return true;
-  if (line.afterBlank || isJobLine(line)) return false;
+  const hasLabel = first.casing === 'title' && page.text[first.end] === ':';
+  if (line.afterBlank || hasLabel || isJobLine(line)) return false;
   if (block.hasBullet && block.indent > 0 && line.indent >= block.indent) return true;
 
   const isFull = last.end - last.start + last.indent + first.word.length + 1 > page.width * 0.8;
   const isClosed = /^[.!?]/.test(page.text.slice(last.end, line.start));
   if (sectionNamed(line.tokens)) return isFull && !isClosed && !page.usesCase && page.usesBlanks;
   if (!isFull) return false;
+  // In a paragraph of sentences, only a full stop ends one.
+  if (
+    !isClosed &&
+    /[a-z]{2}\. /i.test(page.text.slice(last.start, last.end)) &&
+    speaksAsSelf(opening)
+  )
+    return true;
   const verb = openingVerb(line.tokens);
   if (verb && page.usesCase && first.casing === 'title') return false;
   if (verb && !block.hasBullet && (isPast(verb) || is(line.tokens[1], '@determiner'))) return false;
@@ -70,10 +94,6 @@ function continues(block: Block, lines: readonly Line[], at: number, page: Page)
     !isClosed &&
     !(leadsJob && !page.usesBlanks && (namesJobTitle(line.tokens) || first.casing === 'title'))
   );
-}
-
-export function usesCase(tokens: readonly Token[]): boolean {
-  return tokens.filter((token) => token.casing === 'title').length > tokens.length / 100;
 }
 
 export function joinWrappedLines(text: string, lines: readonly Line[], hasCase: boolean): Block[] {

@@ -21,7 +21,7 @@ const YEAR = '(?:19[5-9]\\d|20[0-4]\\d)';
 const DAY = '\\d\\d?(?:st|nd|rd|th)?';
 const MONTH_NUMBER = '(?:0?[1-9]|1[0-2])';
 const SPACE = '\\s{0,12}';
-const DASH = '[-‐‑‒–—―−~→]{1,2}>?';
+const DASH = '[-‐‑‒–—―−~→>]{1,2}>?';
 const POINT =
   `(?:(?:${DAY}[ -])?${NAME}[.,]?${SPACE}(?:${DAY},?\\s|of\\s|[-/])?${YEAR}` +
   `|${NAME}\\.?(?:${SPACE}['’‘]|[-/])\\d\\d` +
@@ -36,6 +36,7 @@ const DATE = new RegExp(
     `|(${POINT})([^\\S\\n]{0,3}${DASH}| onwards?)?)`,
   'gi',
 );
+const MONTH_NAME = new RegExp(NAME);
 const RANGE_END = `(${POINT}|${NOW})`;
 /** The rest of a range that a narrow date column has wrapped to the next line's start or end. */
 const WRAPPED_END = new RegExp(
@@ -55,7 +56,7 @@ function monthOf(written: string): Month {
   const short = numbers[numbers.length - 1];
   if (short === undefined) return ONGOING;
   const year = numbers.find((number) => number > 99) ?? short + (short < 50 ? 2000 : 1900);
-  const name = new RegExp(NAME).exec(text)?.[0].slice(0, 3) ?? '';
+  const name = MONTH_NAME.exec(text)?.[0].slice(0, 3) ?? '';
   const others = numbers[0] === year ? numbers.slice(1) : numbers.slice(0, -1);
   const month = quarter
     ? Number(quarter[1]) * 3
@@ -72,7 +73,7 @@ export function findDates(text: string): DateSpan[] {
     const [whole, long, short, last, lone, dash] = match;
     const start = match.index;
     const end = start + whole.length;
-    const before = text.slice(Math.max(0, start - 16), start);
+    const before = text.slice(Math.max(0, start - 32), start);
     if (wrapped && start >= wrapped.start) {
       spans.push(wrapped);
       const isSame = start < wrapped.end;
@@ -96,7 +97,11 @@ export function findDates(text: string): DateSpan[] {
       } else if (!/^\s*$|^[^\S\n]*[\n)|]|^\s\s/.test(rest) && !/onward/i.test(dash)) {
         Object.assign(span, { isRange: false, ended: began });
       }
-    } else if (!/\b(since|from|(joined|started|starting)( in)?):?\s+$/i.test(before)) {
+    } else if (
+      !/\b(since|from|(joined|started|starting)( in)?):?\s+((early|late|mid|the \w+ of)[\s-]+)?$/i.test(
+        before,
+      )
+    ) {
       Object.assign(span, { isRange: /\b(until|till|left( in)?)\s+$/i.test(before), ended: began });
     }
     spans.push(span);

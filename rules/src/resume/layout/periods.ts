@@ -20,7 +20,8 @@ export function periodOf(dates: readonly DateSpan[], source: Period['source']): 
 
 const NOW =
   /\b(currently|today|now|these days|at present|presently|nowadays|current (role|job|employer|company)|since then|(this|last) year|recently)\b/;
-const EARLIER = /^(before|prior to|previously|earlier|formerly)\b/;
+const EARLIER =
+  /^((before|prior to) (that|this|then|joining|moving)|previously|earlier|formerly)\b/;
 const YEARS_AGO = /\b(\w+) years ago\b/;
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 

@@ -6,20 +6,16 @@ import type { DateSpan } from './dates';
 export type Sentence = { tokens: Token[]; dates: DateSpan[]; start: number; end: number };
 
 const ABBREVIATIONS = wordSet(
-  'vs inc ltd co corp dr mr ms mrs prof st sr jr approx incl dept no eg ie avg etc',
+  'vs inc ltd co corp dr mr ms mrs prof st sr jr approx incl dept eg ie avg etc',
 );
 /** Text with no punctuation is cut here, which keeps the work on one sentence bounded. */
 const MOST_WORDS = 120;
 
 /** Widens a span to the signs that belong to its first and last words: "$2M", "by 9%." */
-function withSigns(text: string, sentence: Sentence): Sentence {
-  const opening = /[$£€(["“'‘~#]*$/.exec(
-    text.slice(Math.max(0, sentence.start - 3), sentence.start),
-  );
-  const closing = /^[%+#)\]"”'’.!?…]*/.exec(text.slice(sentence.end, sentence.end + 6));
-  sentence.start -= opening?.[0].length ?? 0;
-  sentence.end += closing?.[0].length ?? 0;
-  return sentence;
+export function withSigns(text: string, { tokens, dates, start, end }: Sentence): Sentence {
+  const opening = /[$£€(["“'‘]*$/.exec(text.slice(Math.max(0, start - 3), start))?.[0] ?? '';
+  const closing = /^[%+#)\]"”'’.!?…]*/.exec(text.slice(end, end + 6))?.[0] ?? '';
+  return { tokens, dates, start: start - opening.length, end: end + closing.length };
 }
 
 function endsSentence(text: string, token: Token): boolean {
@@ -28,12 +24,18 @@ function endsSentence(text: string, token: Token): boolean {
   return !isInitial && !ABBREVIATIONS.has(token.word);
 }
 
+/** Where the block's words begin, past a date that a side column has put before them. */
+function startOf({ tokens: [first], dates: [date], start }: Block): number {
+  return first?.casing === 'title' && date?.isRange && date.start === start ? first.start : start;
+}
+
 export function splitSentences(text: string, block: Block): Sentence[] {
   const sentences: Sentence[] = [];
-  let current: Sentence = { tokens: [], dates: [], start: block.start, end: block.end };
+  let current: Sentence = { tokens: [], dates: [], start: startOf(block), end: block.end };
   let dateAt = 0;
   const close = (end: number, nextStart: number): void => {
-    sentences.push(withSigns(text, { ...current, end }));
+    current.end = end;
+    sentences.push(withSigns(text, current));
     current = { tokens: [], dates: [], start: nextStart, end: block.end };
   };
   const takeDatesBefore = (offset: number): void => {

@@ -9,11 +9,14 @@ export function wordSet(words: string): ReadonlySet<string> {
 const ADJECTIVES = wordSet(`experienced seasoned skilled certified accomplished dedicated motivated
   qualified advanced oriented minded focused based versed talented detailed chartered licensed
   registered distributed applied united limited embedded interested committed related hundred`);
-const BEFORE_A_VERB = wordSet(`i we and or then also to by for while who that which but co re now
+const BEFORE_A_VERB =
+  wordSet(`i we he she and or then also to by for while who that which but co re now
   help helped helps have has had still often later first both regularly since after before through
   in of at with on am was were is are be been myself self not never did do could will included`);
-const SUBJECTS = wordSet('i we');
-const FILLERS = wordSet('also now then later still often co re have had am was single handedly');
+const SUBJECTS = wordSet('i we he she');
+const FILLERS = wordSet(
+  'also now then later still often co re have has had am was single handedly',
+);
 /** Past tenses that are spelled like the present. */
 const UNCHANGED_PAST = wordSet('cut set put split shut');
 
@@ -81,4 +84,9 @@ export function speaksAsSelf(tokens: readonly Token[]): boolean {
       tokens[at + 1]?.pause === 'none' &&
       !(at < 4 && tokens.length < 8 && is(tokens[at - 1], '@role')),
   );
+}
+
+/** False for a text typed all in capitals or all in lower case. */
+export function usesCase(tokens: readonly Token[]): boolean {
+  return tokens.filter((token) => token.casing === 'title').length > tokens.length / 100;
 }

@@ -33,6 +33,32 @@ function endOf(slots: Slot[], place: number, tokens: readonly Token[], at: numbe
   return -1;
 }
 
+/** The phrases that start with one key, filed under their second word. */
+type Shelf<Label> = {
+  alone: Label[];
+  next: Map<string, Phrase<Label>[]>;
+  afterGap: Map<string, Phrase<Label>[]>;
+};
+
+function file<Value>(drawer: Map<string, Value[]>, keys: Slot | undefined, value: Value): void {
+  for (const key of keys ?? []) {
+    const filed = drawer.get(key);
+    if (filed) filed.push(value);
+    else drawer.set(key, [value]);
+  }
+}
+
+function shelve<Label>(phrases: readonly Phrase<Label>[]): Shelf<Label> {
+  const shelf: Shelf<Label> = { alone: [], next: new Map(), afterGap: new Map() };
+  for (const phrase of phrases) {
+    const [, second, third] = phrase.slots;
+    if (second === undefined) shelf.alone.push(...phrase.labels);
+    else if (second) file(shelf.next, second, phrase);
+    else file(shelf.afterGap, third, phrase);
+  }
+  return shelf;
+}
+
 /** Files phrases under their first word, so that one pass over a text finds them all. */
 export function indexPhrases<Label>(
   groups: Iterable<readonly [Label, readonly string[]]>,
@@ -58,26 +84,42 @@ export function indexPhrases<Label>(
       if (!phrase) {
         phrase = { slots: text.split(' ').map(slotOf), labels: [] };
         byText.set(text, phrase);
-        for (const key of phrase.slots[0] ?? []) {
-          const filed = byFirstKey.get(key);
-          if (filed) filed.push(phrase);
-          else byFirstKey.set(key, [phrase]);
-        }
+        file(byFirstKey, phrase.slots[0], phrase);
       }
       phrase.labels.push(label);
     }
   }
 
+  // Sorted on first use, since a résumé meets only a few hundred of the first words.
+  const shelves = new Map<string, Shelf<Label>>();
+  function shelfOf(key: string): Shelf<Label> | undefined {
+    let shelf = shelves.get(key);
+    const phrases = shelf ? undefined : byFirstKey.get(key);
+    if (phrases) shelves.set(key, (shelf = shelve(phrases)));
+    return shelf;
+  }
+
   function find(tokens: readonly Token[]): Match<Label>[] {
     const matches: Match<Label>[] = [];
+    function tryAll(phrases: Map<string, Phrase<Label>[]>, from: number, second: number): void {
+      for (const key of tokens[second]?.keys ?? []) {
+        const candidates = phrases.get(key);
+        if (!candidates) continue;
+        for (const { slots, labels } of candidates) {
+          const to = endOf(slots, 1, tokens, from + 1);
+          if (to >= 0) for (const label of labels) matches.push({ label, from, to });
+        }
+      }
+    }
     tokens.forEach((token, from) => {
       for (const key of token.keys) {
-        const phrases = byFirstKey.get(key);
-        if (!phrases) continue;
-        for (const phrase of phrases) {
-          const to = endOf(phrase.slots, 1, tokens, from + 1);
-          if (to >= 0) for (const label of phrase.labels) matches.push({ label, from, to });
-        }
+        const shelf = shelfOf(key);
+        if (!shelf) continue;
+        for (const label of shelf.alone) matches.push({ label, from, to: from + 1 });
+        if (shelf.next.size > 0) tryAll(shelf.next, from, from + 1);
+        if (shelf.afterGap.size === 0) continue;
+        for (let skip = 0; skip <= LONGEST_GAP; skip++)
+          tryAll(shelf.afterGap, from, from + 1 + skip);
       }
     });
     return matches;

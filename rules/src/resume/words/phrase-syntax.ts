@@ -15,8 +15,8 @@ export function phraseProblem(phrase: string): string | null {
   if (phrase.length > 400) return 'A phrase has at most 400 characters';
   const slots = phrase.split(' ');
   if (slots.length > MOST_SLOTS) return `"${phrase}" has more than ${MOST_SLOTS} words`;
-  if (slots[0] === GAP || slots[slots.length - 1] === GAP) {
-    return `"${phrase}" starts or ends with *`;
+  if (slots[0] === GAP || slots[slots.length - 1] === GAP || phrase.includes('* *')) {
+    return `A * in "${phrase}" does not stand between two words`;
   }
   const words = slots.filter((slot) => slot !== GAP);
   if (slots.length - words.length > MOST_GAPS) return `"${phrase}" has more than ${MOST_GAPS} *`;

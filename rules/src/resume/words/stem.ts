@@ -13,7 +13,7 @@ const IRREGULAR_PAST = wordTable(
   broke:break began:begin became:become struck:strike fought:fight laid:lay paid:pay fed:feed
   sped:speed shrank:shrink shrunk:shrink agreed:agree freed:free refereed:referee dealt:deal
   learnt:learn rose:rise fell:fall undertook:undertake overcame:overcome cowrote:write coled:lead
-  rethought:rethink thought:think sought:seek heard:hear spun:spin swung:swing came:come had:have`,
+  rethought:rethink thought:think sought:seek heard:hear spun:spin swung:swing came:come rang:ring rode:ride lent:lend shown:show chosen:choose taken:take drawn:draw had:have`,
 );
 
 const VERB_OF_NOUN = wordTable(

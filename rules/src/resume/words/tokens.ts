@@ -27,7 +27,7 @@ const WORD = new RegExp(
   'g',
 );
 const MARKS = new RegExp(`[\\u0300-\\u036f]|[${INVISIBLE}]`, 'g');
-const LINE_END_HYPHEN = /^(?:[-‐][^\S\r\n]*[\r\n]|\u00ad\s)\s*$/;
+const LINE_END_HYPHEN = /^(?:[-‐] *\n|\u00ad\s)\s*$/;
 
 const CLASSES_BY_KEY = new Map<string, string[]>();
 for (const [name, words] of Object.entries(WORD_CLASSES)) {
@@ -44,8 +44,8 @@ function withClasses(keys: string[]): string[] {
   return keys;
 }
 
-function lexemeOf(written: string): Lexeme {
-  let plain = written.toLowerCase();
+function lexemeOf(lower: string): Lexeme {
+  let plain = lower;
   if (/[^a-z0-9]/.test(plain)) {
     plain = plain.normalize('NFKD').replace(MARKS, '');
     plain = /n['’]t$/.test(plain) ? 'not' : plain.replace(/['’].*/, '').replace(/^&$/, 'and');
@@ -75,15 +75,21 @@ export function is(token: Token | undefined, wordClass: WordClass | typeof NUMBE
   return token !== undefined && token.keys.includes(wordClass);
 }
 
+/** Common words recur in every text. Only words of the patterns are kept, so this stays small. */
+const knownLexemes = new Map<string, Lexeme>();
+
 /** `isKnown` settles whether a hyphen at a line's end splits one word or joins two. */
 export function tokenize(text: string, isKnown: (key: string) => boolean): Token[] {
-  const lexemes = new Map<string, Lexeme>();
+  const known = ({ keys }: Lexeme): boolean => keys.some(isKnown);
   const lookUp = (written: string): Lexeme => {
-    let lexeme = lexemes.get(written);
-    if (!lexeme) lexemes.set(written, (lexeme = lexemeOf(written)));
+    const lower = written.toLowerCase();
+    const cached = knownLexemes.get(lower);
+    if (cached) return cached;
+    const lexeme = lexemeOf(lower);
+    if (lexeme.word === lower && !/^\d/.test(lower) && known(lexeme))
+      knownLexemes.set(lower, lexeme);
     return lexeme;
   };
-  const known = ({ keys }: Lexeme): boolean => keys.some(isKnown);
 
   const tokens: Token[] = [];
   let previous: Token | undefined;

@@ -17,7 +17,8 @@ export const WORD_CLASSES = {
     monitor test fix resolve respond answer sell win find identify investigate research document
     explain persuade convince align agree approve assess evaluate measure model forecast automate
     map mediate settle guide onboard translate triage split read sit look spend pitch edit audit
-    sketch prototype architect secure let shut balance engage communicate delegate contribute`,
+    sketch prototype architect secure let shut balance engage communicate delegate contribute
+    watch visit ask walk go listen observe shadow survey spot flag pick score call`,
   '@leader': `executive exec vp svp evp director ceo cfo cto coo cmo cpo cio ciso cro chro chief
     president founder cofounder board leadership management leader head trustee governor minister
     dean suite slt elt committee council councillor investor sponsor commissioner secretary
@@ -57,7 +58,7 @@ export const WORD_CLASSES = {
     modernization conversion installation renovation opening rewrite switch switchover engagement`,
   '@process': `process workflow procedure handoff handover intake approval step routine sop checklist
     paperwork operations onboarding invoicing reconciliation reporting scheduling billing close
-    processing entry fulfillment fulfilment admin routing signoff payroll filing`,
+    entry fulfillment fulfilment admin routing signoff payroll filing`,
   '@data': `data dataset metric kpi funnel cohort retention churn usage trend log record transaction
     numbers figures result response event rows statistics telemetry clickstream conversion traffic
     behavior orders ticket claims pattern history attendance performance sales spend scores`,
@@ -65,7 +66,7 @@ export const WORD_CLASSES = {
     policyholder visitor reader player learner rider driver merchant seller passenger guest tenant
     citizen member parent teacher student nurse clinician doctor farmer prospect admins caregiver
     carer dispatcher operator traveler traveller respondent owners claimant applicants household
-    viewer listener donor courier commuter pharmacist accountants businesses`,
+    viewer listener donor courier commuter renter diner pupil seniors family flier broker pharmacist accountants businesses`,
   '@count': `two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
     sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety
     hundred thousand million billion dozen half`,

@@ -9,6 +9,7 @@ const SUBORDINATORS = wordSet(
 const OTHERS = wordSet(
   'company firm employer colleague coworker teammate others someone agency vendor consultancy partner wife husband daughter son brother sister friend predecessor hr legal finance they',
 );
+const PURPOSES = wordSet('ask understand hear');
 const INTRODUCES_OTHERS = wordSet('to with for by alongside under beside from joined supported');
 
 function isPerson(token: Token | undefined): boolean {
@@ -77,7 +78,12 @@ export function othersDeeds(tokens: readonly Token[]): Span[] {
   const spans: Span[] = [];
   tokens.forEach((token, at) => {
     if (opensClauseOfOthers(tokens, at)) {
-      spans.push({ from: at, to: reachEnd(tokens, at + 2, 'clause') });
+      // In "rang people who left to ask why", the asking is the writer's again.
+      const resumes = tokens.findIndex(
+        (word, place) => place > at && PURPOSES.has(word.word) && tokens[place - 1]?.word === 'to',
+      );
+      const end = reachEnd(tokens, at + 2, 'clause');
+      spans.push({ from: at, to: resumes < 0 ? end : Math.min(end, resumes - 1) });
     } else if (hasOtherSubject(tokens, at)) {
       spans.push({ from: at, to: reachEnd(tokens, at + 1, 'clause') });
     } else if (token.possessive && is(token, '@team') && at > 0) {

@@ -65,6 +65,22 @@ function isPartOfName(tokens: readonly Token[], { from, to }: Match<Label>): boo
   );
 }
 
+/** Whether the words are in a job title, and one that the writer holds: not "Finance Partners". */
+function isOwnTitle(tokens: readonly Token[], { from, to }: Match<Label>, voice: Voice): boolean {
+  const isRole = (token: Token | undefined): boolean =>
+    is(token, '@role') && token?.form === 'base';
+  const [next, afterNext] = [tokens[to], tokens[to + 1]];
+  const isTitle =
+    tokens.slice(from, to).some(isRole) ||
+    (next?.pause === 'none' &&
+      (isRole(next) || (afterNext?.pause === 'none' && isRole(afterNext)))) ||
+    (tokens[from - 1]?.word === 'of' && isRole(tokens[from - 2]));
+  const isIntroduced = tokens
+    .slice(Math.max(0, from - 3), from)
+    .some(({ word }) => /^(as|am|been)$/.test(word));
+  return isTitle && (voice === 'job' || (voice === 'claim' && from < 5) || isIntroduced);
+}
+
 export function findSignals(
   index: SkillIndex,
   tokens: readonly Token[],
@@ -95,16 +111,11 @@ export function findSignals(
       if (voice === 'deed' && stanceOf(match) === OWN)
         fieldWords.push({ skill: label.skill, isKey: label.kind === 'keyWords', from, to });
     } else if (label.kind !== 'otherSenses' && stanceOf(match) !== NOT_THEIRS) {
+      const isLoose = label.kind === 'topics' && voice !== 'claim' && stanceOf(match) === OWN;
       const counts =
         label.kind === 'titles'
-          ? voice === 'job' ||
-            (voice === 'claim' && from < 5) ||
-            tokens
-              .slice(Math.max(0, from - 3), from)
-              .some(({ word }) => /^(as|am|been)$/.test(word))
-          : voice !== 'job' &&
-            (label.kind !== 'topics' || voice === 'claim' || stanceOf(match) !== OWN) &&
-            !isPartOfName(tokens, match);
+          ? isOwnTitle(tokens, match, voice)
+          : voice !== 'job' && !isLoose && !isPartOfName(tokens, match);
       const isDoing = label.kind === 'terms' && voice === 'deed' && stanceOf(match) === OWN;
       if (counts) signals.push({ skill: label.skill, isDoing, from, to });
     }

@@ -43,6 +43,7 @@ const EXACT_HEADINGS = new Map<string, Section>([
   ['outside work', 'personal'],
   ['outside of work', 'personal'],
   ['personal', 'personal'],
+  ['career', 'work'],
 ]);
 const LONGEST_HEADING = 5;
 const LONGEST_SPACED_HEADING = 40;

@@ -49,8 +49,9 @@ export function isJobHead(blocks: readonly Block[], at: number, section: Section
   if (block.dates.length > 0) return hasTitle || section === 'work' || !isLabel(blocks[at + 1]);
   if (block.tokens.slice(1, 4).some((token) => token.gap.includes(':'))) return false;
   if (hasTitle) return block.tokens.length <= 10;
+  if (section === 'summary' || sectionNamed(blocks[at + 1]?.tokens ?? [])) return false;
   const isDatedHead = (other: Block | undefined): boolean =>
-    isLabel(other) && other.dates.length > 0;
+    isLabel(other) && other.dates.length > 0 && !namesStudy(other.tokens);
   return (
     block.tokens.length <= 8 &&
     ((!block.afterBlank && isDatedHead(blocks[at - 1])) ||

@@ -48,7 +48,8 @@ export const WORD_CLASSES = {
     technician lecturer professor producer planner buyer controller auditor counsel programmer
     sre pm trainee apprentice agent clerk tester master coach fellow chief volunteer freelancer
     copywriter journalist reporter solicitor lawyer paralegal economist statistician tutor cashier
-    barista receptionist librarian registrar pharmacist contractor generalist underwriter boss`,
+    barista receptionist librarian registrar pharmacist contractor generalist underwriter boss
+    leader instructor trainer actuary captain sdet mentor`,
   '@system': `system service platform architecture api pipeline backend microservice infrastructure
     database datastore schema engine gateway queue cluster monolith warehouse lakehouse store bus
     ledger cache broker scheduler layer mesh topology storage stack sdk protocol middleware server`,

@@ -70,6 +70,9 @@ export async function createHttpServer(settings: Settings, logStream?: LogStream
 
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    // Browsers log an error for these two on plain http.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
   });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   if (settings.corsOrigins.length > 0) {

@@ -53,6 +53,8 @@ export function syncRoutes(app: Api, services: Services): void {
     {
       schema: { summary: "Store a phone's outbox and get the snapshot", body: syncRequest },
       bodyLimit: MAX_SYNC_BYTES,
+      // The busiest route takes the cheapest compression.
+      compress: { encodings: ['gzip'], zlibOptions: { level: 1 } },
     },
     async (request, reply) => {
       const user = await followTravel(services, request.user, request.body.timezone);

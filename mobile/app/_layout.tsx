@@ -1,17 +1,15 @@
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { ToastProvider } from '@/components/Toast';
-import { useFontsReady } from '@/core/fonts';
-import { useTheme } from '@/tokens/theme';
+import { AppProviders } from '@/domains/shell/AppProviders';
+import { ScreenStack } from '@/domains/shell/ScreenStack';
 
-export default function RootLayout(): ReactElement | null {
-  const { ground } = useTheme();
-  if (!useFontsReady()) return null;
+export { CrashScreen as ErrorBoundary } from '@/domains/shell/CrashScreen';
+
+export default function RootLayout(): ReactElement {
   return (
-    <ToastProvider>
+    <AppProviders>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
-    </ToastProvider>
+      <ScreenStack />
+    </AppProviders>
   );
 }

@@ -6,7 +6,7 @@ export const corner = { small: 8, tile: 12, card: 16, dialog: 24, pill: 999 } as
 export const stroke = { hairline: 1, bold: 2, quote: 3 } as const;
 
 /** In milliseconds. */
-export const duration = { fill: 700, pulse: 900, toast: 5000 } as const;
+export const duration = { follow: 120, fill: 700, pulse: 900, toast: 5000 } as const;
 
 export const alpha = { pressed: 0.7, faded: 0.45 } as const;
 
@@ -24,6 +24,7 @@ export const size = {
   dot: 10,
   meter: 6,
   ring: 176,
+  chart: 180,
   timelineLabel: 44,
   textArea: 140,
   narrowScreen: 350,

@@ -21,6 +21,10 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Check the lesson library and name each fault',
     load: () => import('./check-content'),
   },
+  story: {
+    summary: "Play learners' histories through the rules",
+    load: () => import('./story'),
+  },
 };
 
 const USAGE_EXIT_CODE = 2;

@@ -1,0 +1,1 @@
+export { BossScreen as default } from '@/domains/player/routes';

@@ -1,0 +1,1 @@
+export { ReassessScreen as default } from '@/domains/reassessment/ReassessScreen';

@@ -1,0 +1,1 @@
+export { AccountKeyScreen as default } from '@/domains/account/AccountKeyScreen';

@@ -1,0 +1,1 @@
+export { StoredResumeScreen as default } from '@/domains/settings/StoredResumeScreen';

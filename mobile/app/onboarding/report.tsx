@@ -1,0 +1,1 @@
+export { DraftReportScreen as default } from '@/domains/onboarding/DraftReportScreen';

@@ -1,0 +1,1 @@
+export { SkillsFoundScreen as default } from '@/domains/onboarding/SkillsFoundScreen';

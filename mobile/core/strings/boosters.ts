@@ -1,0 +1,22 @@
+export const boosters = {
+  title: 'Boosters',
+  subtitle: 'Short sessions for the moments that shape a career',
+  filter: 'Category',
+  all: 'All',
+  categories: {
+    feedback: 'Feedback',
+    'pay-and-promotion': 'Pay and promotion',
+    meetings: 'Meetings',
+    'office-politics': 'Office politics',
+    visibility: 'Visibility',
+    'saying-no': 'Saying no',
+  },
+  new: 'New this week',
+  done: 'Done',
+  locked: 'Pro',
+  todays: 'Today’s booster',
+  allowance: 'One booster a day is free. Opening it uses today’s.',
+  used: 'Today’s free booster is used. You can reopen it all day, and the next opens tomorrow.',
+  emptyTitle: 'No boosters here yet',
+  emptyText: 'New ones arrive every week. Try another category.',
+} as const;

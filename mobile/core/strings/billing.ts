@@ -14,12 +14,12 @@ export const billing = {
   },
   claimTitle: 'Use your free lesson for week {{week}}?',
   claimText:
-    '“{{title}}” will be yours to finish and replay. The week’s other lessons then need Pro.',
+    '{{title}}: it will be yours to finish and replay. The week’s other lessons then need Pro.',
   claim: 'Use my free lesson',
   notNow: 'Not now',
   bar: 'Career Skills Pro',
   headline: 'Take your whole plan',
-  headlineFor: 'Open “{{title}}”',
+  headlineFor: 'Open with Pro: {{title}}',
   opens_zero: 'Pro opens every booster, and every lesson of your next plan.',
   opens_one: 'Pro opens the 1 lesson left in your plan, and every booster.',
   opens_other:

@@ -1,7 +1,7 @@
 export const plan = {
   title: 'Plan',
-  subtitle: 'Week {{week}} of 12 · {{role}}',
-  subtitleEnded: '12 weeks complete · {{role}}',
+  subtitle: 'Week {{week}} of 12',
+  subtitleEnded: '12 weeks complete',
   reassess: 'Reassess',
   reassessFrom: 'Reassess from {{date}}',
   now: 'Now',

@@ -70,7 +70,7 @@ function WeekList({ weeks, current }: { weeks: PlanWeek[]; current: number }): R
 export function PlanScreen(): ReactElement {
   const { t } = useTranslation();
   const learner = usePlannedLearner();
-  const { plan, report } = learner;
+  const { plan } = learner;
   const today = planToday(learner, useNow().date);
   const current = weekOn(plan, today);
   const hasEnded = current > PLAN_WEEKS;
@@ -82,7 +82,6 @@ export function PlanScreen(): ReactElement {
       title={t('plan.title')}
       subtitle={t(hasEnded ? 'plan.subtitleEnded' : 'plan.subtitle', {
         week: current,
-        role: report.role.title,
       })}
       trailing={
         !hasEnded && (

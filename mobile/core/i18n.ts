@@ -8,6 +8,7 @@ import { onboarding } from './strings/onboarding';
 import { plan } from './strings/plan';
 import { player } from './strings/player';
 import { progress } from './strings/progress';
+import { reminders } from './strings/reminders';
 import { report } from './strings/report';
 import { settings } from './strings/settings';
 import { today } from './strings/today';
@@ -21,6 +22,7 @@ const translation = {
   plan,
   player,
   progress,
+  reminders,
   report,
   settings,
   today,

@@ -11,6 +11,7 @@ import { LeaveAccount } from '../account/LeaveAccount';
 import { exportData } from '../account/repository';
 import { SubscriptionRows } from '../billing/SubscriptionRows';
 import { PlanLinks } from '../plan/PlanLinks';
+import { ReminderSettings } from '../reminders/ReminderSettings';
 import { backBar } from '../shell/back-bar';
 import { FailureNotice } from '../shell/FailureNotice';
 import { useAppSelector, useTask } from '../store/hooks';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
         <RestDaySetting />
         <MinutesSetting />
       </Section>
+      <ReminderSettings />
       <PlanLinks />
       <Section title={t('settings.account')}>
         <RowGroup>

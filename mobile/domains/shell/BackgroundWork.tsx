@@ -5,6 +5,7 @@ import { useToast } from '@/components/Toast';
 import { useDeliveringPurchases } from '../billing/hooks';
 import { useDownloadingAhead } from '../content/hooks';
 import { useSendingOutbox, useTicking } from '../learner/background';
+import { useOpeningTodayOnTap, useSchedulingReminders } from '../reminders/hooks';
 import { healthSlice } from '../store/health';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
@@ -13,6 +14,7 @@ function SignedInWork(): null {
   useSendingOutbox();
   useDownloadingAhead();
   useDeliveringPurchases();
+  useOpeningTodayOnTap();
   return null;
 }
 
@@ -24,6 +26,7 @@ export function BackgroundWork(): ReactElement | null {
   const queryClient = useQueryClient();
   const signedIn = useAppSelector((state) => state.account.signedIn);
   const writeFailed = useAppSelector((state) => state.health.writeFailed);
+  useSchedulingReminders();
 
   useEffect(() => {
     if (!signedIn) queryClient.getQueryCache().clear();

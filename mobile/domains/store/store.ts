@@ -12,6 +12,7 @@ import { catalogSlice, librarySlice } from '../content/model';
 import { clockSlice, ledgerSlice, outboxSlice } from '../learner/model';
 import { draftSlice } from '../onboarding/model';
 import { playerSlice } from '../player/model';
+import { remindersSlice } from '../reminders/model';
 import { healthSlice } from './health';
 
 /** Stored with every key. Raise it with a `migrate` step when a slice's shape changes. */
@@ -26,6 +27,7 @@ const reducers = {
   library: librarySlice.reducer,
   draft: draftSlice.reducer,
   player: playerSlice.reducer,
+  reminders: remindersSlice.reducer,
 };
 type StoredState = { [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]> };
 

@@ -11,6 +11,7 @@ import { useSyncQuery } from '../learner/background';
 import { useNow, usePlannedLearner, useRecord, useTier } from '../learner/hooks';
 import { ledgerSlice } from '../learner/model';
 import { selectHasUnsyncedWork } from '../learner/selectors';
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 /** Each is shown until it is opened or dismissed, and only one at a time. */
@@ -59,7 +60,8 @@ export function OneTimeNotice(): ReactElement | null {
       />
     );
   }
-  if (!isKeyUnasked || !learner.lastFinished) return null;
+  if (!learner.lastFinished) return null;
+  if (!isKeyUnasked) return <ReminderOffer />;
   return (
     <Notice
       icon={KeyRoundIcon}

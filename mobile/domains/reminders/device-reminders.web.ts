@@ -1,0 +1,4 @@
+import { createMemoryReminders } from './memory-reminders';
+import type { Reminders } from './reminders';
+
+export const reminders: Reminders = createMemoryReminders();

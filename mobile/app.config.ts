@@ -3,6 +3,9 @@ import brand from './tokens/brand.json';
 
 const APP_ID = 'app.careerskills';
 
+const WIDGET = { name: 'NextLesson', description: 'Your next lesson and your streak' };
+const WIDGET_LABEL = 'Next lesson';
+
 const config: ExpoConfig = {
   name: 'Career Skills',
   slug: 'career-skills',
@@ -39,6 +42,33 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification.png', color: brand.blue }],
+    [
+      'expo-widgets',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            displayName: WIDGET_LABEL,
+            supportedFamilies: ['systemSmall', 'systemMedium'],
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            label: WIDGET_LABEL,
+            minWidth: '180dp',
+            minHeight: '110dp',
+            resizeMode: 'horizontal|vertical',
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
   ],
   extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
 };

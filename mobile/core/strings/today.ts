@@ -28,6 +28,7 @@ export const today = {
   practiceWhy: '5 questions, picked for what you are about to forget',
   catchUpLink: 'Have extra time? Take a lesson from week {{week}}',
   practiceAgain: 'Another round earns no XP, but keeps it fresh.',
+  widgetCaption: 'Next lesson',
   lessonLabel: 'Lesson',
   nextLesson: 'Next lesson, if you want more',
   restLesson: 'Optional on your Rest Day',

@@ -8,6 +8,7 @@ import { useSendingOutbox, useTicking } from '../learner/background';
 import { useOpeningTodayOnTap, useSchedulingReminders } from '../reminders/hooks';
 import { healthSlice } from '../store/health';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useUpdatingWidgets } from '../widgets/hooks';
 
 function SignedInWork(): null {
   useTicking();
@@ -27,6 +28,7 @@ export function BackgroundWork(): ReactElement | null {
   const signedIn = useAppSelector((state) => state.account.signedIn);
   const writeFailed = useAppSelector((state) => state.health.writeFailed);
   useSchedulingReminders();
+  useUpdatingWidgets();
 
   useEffect(() => {
     if (!signedIn) queryClient.getQueryCache().clear();

@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { startWidgets } from './widgets/show';
+
+startWidgets();

@@ -78,7 +78,7 @@ export const DATE = anyOf(
 
 export const REQUEST = anyOf(
   '(?:can|could|would|will) you|(?:can|could|shall) we|(?:can|could|may) i (?:have|get|ask)|please|let us',
-  '(?:i|we) (?:really |do |will |would |just )?(?:need|want|expect|ask|request)(?! to (?:say|thank|be))|(?:i|we) would (?:like|love|appreciate)|(?:i am|we are) asking|my (?:ask|request)',
+  '(?:i|we) (?:really |do |will |would |just |also |still )?(?:need|want|expect|ask|request)(?! to (?:say|thank|be))|(?:i|we) (?:also )?would (?:also |really |still |just |now )?(?:like|love|appreciate)|(?:i am|we are) asking|my (?:ask|request)',
   'you (?:will )?(?:need|have) to|are you (?:able|willing|ok|happy) to|would (?:it be possible|help if)|from now on|going forward|next time|in future|make sure|^need',
   '(?:has|have|needs?) to (?:be|happen|go|get)|must(?! have| be (?:hard|tough|frustrating))|(?:is|are) (?:now )?(?:required|mandatory)|mind [a-z ]{2,12}ing|any chance (?:you|we|of)|(?:needs|gets) (?:a|an|the|checking)',
   IMPERATIVE,
@@ -88,6 +88,7 @@ export const ALTERNATIVE = anyOf(
   'instead|alternativ*|options?|another (?:way|route|idea)|(?:what|how) about|what if|in the meantime|meanwhile|middle ground|compromise|workaround|fallback|plan b|either ~ or',
   'what (?:i|we) (?:can|could)|(?:i|we|you) (?:can|could)(?! not| see| tell| understand| imagine| hear) _|(?:i am|we are) (?:happy|able|glad|willing) to|happy to|(?:i|we) (?:would )?(?:offer|suggest|propose)',
   'or (?:we|i|you)|(?:could|can) we|why (?:not|do not we)|would ~ (?:work|help)|rather than|^but (?:i|we) will',
+  'let us (?:try|trial|pilot|(?:start|begin) (?:with|small)) (?!to |harder|again)_',
 );
 
 export const RECOMMENDATION = anyOf(
@@ -99,6 +100,7 @@ export const RECOMMENDATION = anyOf(
 
 export const REASON = anyOf(
   'because|since|due to|given|reasons?|(?:that|which|this) is why|therefore|in order to|that way|this way|otherwise|thanks to|driven by|based on|caused by',
+  '_ , so (?!far|much|many|long|to speak|be it|what|thanks?|sorry|please|yes|yeah|anyway)_ _ _',
   'so (?:that|we|i|you|it|they|he|she|the|there|nobody|no|everyone|our|your|let|people)|so _ (?:can|could|will|is|are|has|have|do|does|gets?)|(?<!\\b(?:such|soon|long|well|much|far) )as (?:it|we|they|the|this|that|there|i)',
   '(?:which|that|this|it) (?:would |will )?(?:means?|meant|gives?|lets?|keeps?|saves?|protects?|avoids?|costs?)|to (?:avoid|protect|prevent|keep|make sure|ensure|save|reduce)',
 );
@@ -118,14 +120,16 @@ export const UNCERTAINTY = anyOf(
 );
 
 export const CONDITION = anyOf(
-  'if (?!possible|that (?:is ok|makes sense|helps)|you (?:want|like|have any|need any|do not mind|get a chance))_|unless|provided|providing|(?:as|so) long as|on (?:the |1 )?condition|subject to|contingent|depend(?:s|ing) on|assuming',
+  'if (?!possible|that (?:is ok|makes sense|helps)|you (?:want|like|have any|need any|do not mind|get a chance))(?:, )?_|unless|provided|providing|(?:as|so) long as|on (?:the |1 )?condition|subject to|contingent|depend(?:s|ing) on|assuming',
   'only (?:when|after|once|with)|once (?!again|more|a )_|until|in (?:return|exchange)|as soon as (?!possible)_|^should (?:it|the|that|they)',
 );
 
+const ROLE_ACTION =
+  '(?:help|support|assist|coach|mentor|train|teach|guide|coordinate|manage|oversee|monitor|investigate|chair|host|shadow|drive|organi[sz]e)';
 const DUTY = `(?:will|is going to|are going to|can|to) (?:_ )?(?:${ACTION}|be)`;
 export const OWNER = anyOf(
   `(?:i|you|he|she) will(?! not)|i am (?:going to|on it|taking|handling)|i can ${ACTION}|(?:can|could|will|would) you`,
-  `(?<![a-z0-9])(?!(?:we|it|that|this|they|there|someone|somebody|anyone|everyone|people|team|things|which|who|and)(?: |$))[a-z]+ (?:will|is going to) ${ACTION}`,
+  `(?<![a-z0-9])(?!(?:we|it|that|this|they|there|someone|somebody|anyone|everyone|people|team|things|which|who|and)(?: |$))[a-z]+ (?:will|is going to) (?:also |then |now )?(?:${ACTION}|${ROLE_ACTION})`,
   `(?<!\\b(?:someone|somebody|nobody|who|my|our|your|their|should) )(?:owns?|owning)|owner|owned by|responsible for|accountable|in charge|(?:is|are) (?:leading|handling|taking|running)|leave (?:it|that) (?:with|to) me|(?:is|are) (?:yours|mine)|(?:asked|ask|need|want|like) (?!someone|somebody|us)_ ${DUTY}|assign*`,
 );
 

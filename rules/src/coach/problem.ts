@@ -14,6 +14,8 @@ export interface Task {
 
 const MIN_WORDS_IN_LIST = 6;
 const COPIED_RUN = 4;
+/** Terms listed in brackets belong to the phrase before them. */
+const BRACKETED_DETAIL = /(?<=\w )\([^()]{1,50}\)/g;
 const UNPRONOUNCEABLE =
   /^[^aeiouy\d]{4,}$|[^aeiouy\d]{6}|([a-z])\1\1|asd|sdf|dfg|fgh|hjk|jkl|qwe|zxc|xcv|uiop|q[^u\d]|[a-z]{21}/;
 
@@ -65,7 +67,9 @@ function isKeywordList(sentences: Sentence[], { rubric }: Task): boolean {
   const words = wordsIn(sentences).filter((word) => word !== 'and' && word !== 'or');
   if (words.length < MIN_WORDS_IN_LIST) return false;
   const glue = share(words, (word) => GLUE.has(word));
-  const fragments = sentences.flatMap(({ plain }) => plain.split(/,| and /));
+  const fragments = sentences.flatMap(({ quote }) =>
+    normalise(quote.replace(BRACKETED_DETAIL, '')).split(/,| and /),
+  );
   const rubricText = rubric.flatMap(({ label, facts }) => [label, ...(facts ?? [])]);
   const fromRubric = coverage(
     words,

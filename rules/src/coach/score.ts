@@ -16,8 +16,13 @@ interface Verdict {
 
 const MISSED: Verdict = { met: false, quote: null };
 const MIN_SHARED_TOPICS = 2;
-/** How much of what an answer talks about must belong to the item's situation. */
-const MIN_TOPIC_SHARE = { withFacts: 0.15, without: 0.4 };
+/** An answer with no more topics than this needs to share only one. */
+const MAX_TOPICS_WHEN_TERSE = 4;
+/**
+ * How much of what an answer talks about must belong to the item's situation, when it meets no
+ * criterion with facts and when it meets one. Meeting more shows that it is on topic.
+ */
+const MIN_TOPIC_SHARE = [0.3, 0.15];
 const MIN_RESTATED_SHARE = 0.4;
 const MAX_SCORE_WITH_BLAME = 0.4;
 /** Avoiding a fault counts in full only once the answer meets this many other criteria. */
@@ -64,11 +69,11 @@ export function judge({ move, facts }: Criterion, turns: Turn[], modelAnswer: st
   return best ? { met: true, quote: best.quote } : MISSED;
 }
 
-function isOnTopic(task: Task, turns: Turn[], meetsFacts: boolean): boolean {
+function isOnTopic(task: Task, turns: Turn[], factsMet: number): boolean {
   const topics = topicsIn(turns.flat());
   const shared = countShared(topics, situationTopics(task));
-  const needed = meetsFacts ? MIN_TOPIC_SHARE.withFacts : MIN_TOPIC_SHARE.without;
-  return shared >= Math.max(MIN_SHARED_TOPICS, topics.size * needed);
+  if (topics.size <= MAX_TOPICS_WHEN_TERSE) return shared > 0;
+  return shared >= Math.max(MIN_SHARED_TOPICS, topics.size * (MIN_TOPIC_SHARE[factsMet] ?? 0));
 }
 
 export function scoreTurns(task: Task, turns: Turn[], problem: Problem | null): Feedback {
@@ -77,8 +82,8 @@ export function scoreTurns(task: Task, turns: Turn[], problem: Problem | null): 
     return { criterion, verdict, avoids: isAvoidance(criterion.move) };
   });
   const found = judged.filter(({ verdict }) => verdict.met);
-  const meetsFacts = found.some(({ criterion }) => criterion.facts);
-  const met = isOnTopic(task, turns, meetsFacts) ? found : [];
+  const factsMet = found.filter(({ criterion }) => criterion.facts).length;
+  const met = isOnTopic(task, turns, factsMet) ? found : [];
   const blamed = judged.some(
     ({ criterion, verdict }) => criterion.move === 'avoids-blame' && verdict.quote,
   );

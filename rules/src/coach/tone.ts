@@ -12,13 +12,20 @@ export function affirms(plain: string, pattern: RegExp, denial: RegExp = DENIAL)
 const TRAIT =
   'lazy|careless|sloppy|unprofessional|irresponsible|unreliable|selfish|arrogant|rude|hopeless|useless|incompetent|clueless|disorgani[sz]ed|unreasonable|dramatic|childish|difficult|defensive|negative|dismissive|aggressive|toxic|naive|a liar|the problem';
 
+/** Faulting the work in hand blames no person. */
+const ARTEFACT =
+  'draft|document|doc|page|form|template|checklist|process|system|tool|design|layout|wording|code|test|plan|spec|slide|chart|model';
+const NOT_SUPPOSED = '(?<!\\b(?:if|unless|should|in case|suppose) )';
+/** "Which would you never touch?" asks, and "so you never hear it elsewhere" gives a purpose. */
+const NOT_ASKED_OR_AIMED = '(?<!\\b(?:would|will|[a-z]+ (?:, )?so|so that|make sure) )';
+
 const BLAME = anyOf(
   '(?:your|his|her|their)(?: own| team| teams)? (?:fault|mess|incompetence|negligence|laziness|carelessness|careless|sloppy|lazy|stupid)',
-  '(?<!\\b(?:my|our|nobody|nobodys|anyone|anyones|1|whose|at|a|the|no) )fault(?= ?,|$)',
+  `(?<!\\b(?:my|our|nobody|nobodys|anyone|anyones|1|whose|at|a|the|no|${ARTEFACT}) )fault(?= ?,|$)`,
   `(?:you|he|she|they|your team) (?:are|is|were|was|have been|seem|come across as)(?: (?:so|too|just|really|being|very|always|a bit|[a-z]+ly)){0,3} (?:${TRAIT})`,
   '(?:that|this|it|work) (?:is|was)(?: just| so| really| [a-z]+ly)? (?:lazy|sloppy|careless|unprofessional|ridiculous|pathetic|stupid|nonsense|rubbish|garbage|a joke)',
-  'you (?:always|never|constantly)(?! (?:do (?:good|great)|deliver|have my|need|know|let (?:me|us) down|help|said|got|had|saw|heard|received|have to))',
-  '(?:you|they|your team)(?: have| really| guys)? (?:messed|screwed|blew|botched|ruined|dropped the ball|failed to|let (?:me|us|everyone|the team) down)',
+  `${NOT_SUPPOSED}${NOT_ASKED_OR_AIMED}you (?:always|never|constantly)(?! (?:do (?:good|great)|deliver|have my|need|know|let (?:me|us) down|help|said|got|had|saw|heard|received|have to))`,
+  `${NOT_SUPPOSED}(?:you|they|your team)(?: have| really| guys)? (?:messed|screwed|blew|botched|ruined|dropped the ball|failed to|let (?:me|us|everyone|the team) down)`,
   'you (?:clearly |obviously |just )?(?:do not|did not|can not be) (?:care|bother*|even)|you (?:clearly|obviously) (?:do|did|have|can) not',
   'you should have (?:known|[a-z]+ed|told|done|thought|caught|said)|(?<!\\b(?:is|was) )because of you|(?:this|that|it) is (?:all )?on you|(?:you|they) are to blame',
   'what is wrong with you|what were you thinking|why (?:can|could) not you|how could you (?:let|miss|not|be|forget)|how many times do i',
@@ -34,7 +41,7 @@ const RUDE = anyOf(
 
 const HEDGE = anyOf(
   'maybe|perhaps|possibly|hopefully|somewhat|i (?:guess|suppose)|dunno|idk|or something|or whatever',
-  '(?<!\\b(?:what|which|this|that|the|any|some|a|same|every) )(?:kind|sort) of',
+  '(?<!\\b(?:what|which|this|that|the|any|some|a|same|every|each|1|other|another|new|right|wrong|different|only|first|second) )(?:kind|sort) of',
   '(?:just|was) wondering|just a thought|(?:might|may|could) (?:just be me|be wrong|be nothing)|probably (?:nothing|fine|just)',
   'no (?:worries|problem|pressure) (?:if|either)|no (?:rush|pressure|big deal|biggie)|not a (?:big|huge) deal|feel free to ignore',
   '(?:if|when|whenever) you (?:get|have) (?:a chance|the chance|time|a moment)|whenever you can|if (?:at all )?possible|if it is not too much',

@@ -143,3 +143,10 @@ export async function moveDays(page: Page, server: TestServer, days: number): Pr
   await server.setClock(server.now() + days * DAY_MS);
   await reopen(page);
 }
+
+/** Starts the trial and returns to Today. */
+export async function startTrial(page: Page): Promise<void> {
+  await page.goto('/paywall');
+  await button(page, 'Start 7-day free trial').click();
+  await expect(byId(page, 'summary')).toContainText('Trial: 7 days left');
+}

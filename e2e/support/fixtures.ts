@@ -73,6 +73,8 @@ export async function onboard(page: Page, resume = RESUME): Promise<void> {
   await reachReport(page, resume);
   await button(page, 'Build my plan').click();
   await expect(byId(page, 'week-1')).toBeVisible();
+  // The phone saves a moment after it draws, and a test may reload at once.
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('claims'));
 }
 
 /** Picks the best option, or one that is not, and checks it. In a script it picks the first line. */
@@ -86,7 +88,7 @@ export async function answerChoice(page: Page, isRight = true): Promise<void> {
   await button(page, 'Check').click();
 }
 
-async function answerItem(page: Page, isRight: boolean): Promise<void> {
+export async function answerItem(page: Page, isRight = true): Promise<void> {
   const next = button(page, /^(Continue|Finish)$/);
   const send = button(page, /^(Send|Get feedback)$/);
   if (await button(page, 'Check').isVisible()) return answerChoice(page, isRight);

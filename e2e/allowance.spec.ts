@@ -1,4 +1,13 @@
-import { answerChoice, button, byId, expect, onboard, reopen, test } from './support/fixtures';
+import {
+  answerChoice,
+  button,
+  byId,
+  expect,
+  onboard,
+  reachReport,
+  reopen,
+  test,
+} from './support/fixtures';
 
 test('a double tap claims one lesson, which resumes half done and binds a second phone', async ({
   page,
@@ -31,4 +40,17 @@ test('a double tap claims one lesson, which resumes half done and binds a second
   await byId(second, 'day-1-2').click();
   await expect(byId(second, 'paywall')).toBeVisible();
   await second.close();
+});
+
+test('a phone that lost its copy of the new plan leaves onboarding at the next sync', async ({
+  page,
+}) => {
+  await reachReport(page);
+  const beforePlan = await page.evaluate(() => JSON.stringify(localStorage));
+  await button(page, 'Build my plan').click();
+  await expect(byId(page, 'week-1')).toBeVisible();
+  await page.goto('/health');
+  await page.evaluate((saved) => Object.assign(localStorage, JSON.parse(saved)), beforePlan);
+  await page.goto('/');
+  await expect(byId(page, 'summary')).toBeVisible();
 });

@@ -22,7 +22,7 @@ export const readClock = (): AppThunk<Moment> => (dispatch, getState) => {
 /** Stamps what the learner did and queues it. The screen shows it at once; the server hears later. */
 export const record =
   (action: PhoneAction, id = newId()): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { flush }) => {
     const now = dispatch(readClock());
     const { outbox, ledger } = getState();
     // A sync may have set the clock back while events were waiting; they must stay in order.
@@ -37,6 +37,8 @@ export const record =
         seq: Math.max(outbox.lastSeq, ledger.throughSeq) + 1,
       }),
     );
+    // redux-persist would start writing a few ticks later, and the app may be closed by then.
+    void flush();
   };
 
 /** A new date or zone goes into the log: open weeks and lost dates are read from it. */

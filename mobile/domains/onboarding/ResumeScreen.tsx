@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Redirect, router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { LockIcon, SettingsIcon } from '@/components/icons';
@@ -32,6 +32,10 @@ export function ResumeScreen(): ReactElement {
       form.setBoxOpen(true);
     },
   });
+  // A sync can bring a plan that another phone built, or that this one had not yet saved.
+  const [hadPlan] = useState(plan !== null);
+  if (plan && !hadPlan) return <Redirect href="/" />;
+
   const next = (): void => form.submit(() => parsing.mutate());
   const accountButton = (
     <RoundButton

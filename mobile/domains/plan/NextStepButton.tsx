@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { PlayIcon } from '@/components/icons';
-import { Text } from '@/components/Text';
 import { play } from '@/core/navigation';
-import { lockReason } from '../billing/lock-reason';
+import { LessonLockLine } from '../billing/LessonLockLine';
 import { useLessonListing } from '../content/hooks';
 import { useNow, usePlannedLearner } from '../learner/hooks';
 
@@ -37,16 +36,5 @@ export function NextStepButton(): ReactElement | null {
       />
     );
   }
-  return (
-    locked && (
-      <Text variant="small" tone="muted">
-        {lockReason(
-          learner,
-          { kind: 'lesson', lessonId: locked.lessonId },
-          locked.refusal,
-          now.date,
-        )}
-      </Text>
-    )
-  );
+  return locked && <LessonLockLine {...locked} />;
 }

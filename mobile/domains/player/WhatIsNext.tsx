@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { type Playable, playerHref } from '@/core/navigation';
-import { lockReason } from '../billing/lock-reason';
+import { LessonLockLine } from '../billing/LessonLockLine';
 import { useLessonListing } from '../content/hooks';
 import { useNow, usePlannedLearner } from '../learner/hooks';
 import { lessonDetails } from '../plan/lesson-details';
@@ -59,16 +59,7 @@ export function WhatIsNext({ after }: { after: Playable }): ReactElement {
       {!needsPractice && !lesson && !boss && (
         <Text tone="muted">{t('player.done.nothingNext')}</Text>
       )}
-      {locked && after.kind === 'lesson' && (
-        <Text variant="small" tone="muted">
-          {lockReason(
-            learner,
-            { kind: 'lesson', lessonId: locked.lessonId },
-            locked.refusal,
-            now.date,
-          )}
-        </Text>
-      )}
+      {locked && after.kind === 'lesson' && <LessonLockLine {...locked} />}
     </Section>
   );
 }
